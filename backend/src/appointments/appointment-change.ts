@@ -1,0 +1,40 @@
+import type {
+  Appointment,
+  AppointmentChangeResult,
+  AppointmentEvent,
+  AppointmentEventKind,
+  OverridableViolation,
+} from '@chairday/domain';
+import type { Transaction } from 'firebase-admin/firestore';
+import type { MemberContext, ShopContext } from '../platform/dependencies';
+
+/** `member` is absent when a customer makes the change through the portal. */
+export type ChangeContext = ShopContext & Partial<Pick<MemberContext, 'member'>>;
+
+export interface AppointmentChange {
+  kind: AppointmentEventKind;
+  before: Appointment | null;
+  after: Appointment;
+}
+
+export interface ChangePlan {
+  changes: AppointmentChange[];
+  /** Broken rules to accept, or `overlap_only` to check nothing else. Default: none. */
+  overrides?: readonly OverridableViolation[] | 'overlap_only';
+  /** Leaves out a conflicting change and lists it, instead of refusing them all. */
+  skipsConflicts?: boolean;
+  /** Adds writes to the same transaction, given the appointments that are stored. */
+  writeRelatedDocuments?: (appointments: Appointment[]) => void;
+}
+
+export interface ChangeRequest {
+  /** A second request with the same `changeId` returns the stored result and writes nothing. */
+  changeId: string;
+  /** Does the reads of its own in `transaction`, and describes the changes. It runs again when the transaction retries. */
+  createPlan: (transaction: Transaction) => Promise<ChangePlan>;
+}
+
+/** What one transaction stored. */
+export interface CommittedChange extends Pick<AppointmentChangeResult, 'appointments' | 'skipped'> {
+  events: AppointmentEvent[];
+}

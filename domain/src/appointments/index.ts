@@ -1,0 +1,6 @@
+export * from './appointment-event';
+export * from './appointment';
+export * from './operations';
+export * from './recurrence';
+export * from './status';
+export * from './worker-day-slots';

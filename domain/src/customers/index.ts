@@ -1,0 +1,4 @@
+export * from './customer-search';
+export * from './customer-summary';
+export * from './customer';
+export * from './phone';

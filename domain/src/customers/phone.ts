@@ -1,0 +1,32 @@
+import { isPossiblePhoneNumber, isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js';
+import * as z from 'zod';
+import { createIssue } from '../platform/field-schemas';
+
+// Contact apps wrap copied numbers in bidirectional formatting characters.
+const BIDI_CONTROL_PATTERN = /[\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
+
+export const countrySchema = z
+  .string()
+  .refine((code): boolean => isSupportedCountry(code), createIssue('invalid_choice'));
+
+/** An E.164 number of a possible length. */
+export const phoneSchema = z
+  .string()
+  .refine((text) => /^\+\d{4,15}$/.test(text) && isPossiblePhoneNumber(text), createIssue('invalid_phone'));
+
+function parsePossibleNumber(text: string, country: string): string | null {
+  const defaultCountry = isSupportedCountry(country) ? country : undefined;
+  const phone = parsePhoneNumberFromString(text, { defaultCountry, extract: false });
+  return phone?.isPossible() ? phone.number : null;
+}
+
+/** Converts a number in any local or international form to E.164. Checks the length, not allocated prefixes. */
+export function normalizePhone(text: string, country: string): string | null {
+  const cleanText = text.replace(BIDI_CONTROL_PATTERN, '').trim().replace(/^\(\+/, '+(');
+  return parsePossibleNumber(cleanText, country) ?? parsePossibleNumber(cleanText.replace(/^00/, '+'), country);
+}
+
+/** Groups the digits of an E.164 number: "+49 151 00000142". */
+export function formatPhone(phone: string): string {
+  return parsePhoneNumberFromString(phone)?.formatInternational() ?? phone;
+}

@@ -1,0 +1,14 @@
+import * as z from 'zod';
+
+export const mediaKindSchema = z.enum(['photo', 'video']);
+export type MediaKind = z.output<typeof mediaKindSchema>;
+
+export const storyItemSchema = z.object({
+  id: z.string(),
+  kind: mediaKindSchema,
+  media_url: z.string(),
+  thumb_url: z.string(),
+  sort: z.number(),
+  created_at: z.number(),
+});
+export type StoryItem = z.output<typeof storyItemSchema>;

@@ -1,0 +1,5 @@
+import type { RefusalCodes } from '../platform/refusal-code';
+
+export const NOTIFICATION_REFUSAL_CODES = {
+  message_outdated: 'failed-precondition',
+} satisfies RefusalCodes;
