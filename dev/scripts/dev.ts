@@ -1,5 +1,6 @@
 import { networkInterfaces } from 'node:os';
 import { parseArgs } from 'node:util';
+import { DEMO_MANAGER_EMAIL, DEMO_OWNER_EMAIL, DEMO_PASSWORD } from '../demo-shop/demo-logins';
 import { DEVELOPMENT_ENVIRONMENT, getServerUrl } from '../environments';
 import { startLocalServers } from '../servers/local-servers';
 import { runScript } from './run-script';
@@ -13,6 +14,18 @@ function findLanHost(): string {
   return lanAddress.address;
 }
 
+// Imported here, so that an error in the handlers cannot keep the servers from starting.
+async function seedDemoShop(): Promise<void> {
+  const { ensureDemoShop } = await import('../demo-shop/demo-shop');
+  await ensureDemoShop({
+    environment,
+    shopId: 'northside-barbers',
+    timeZone: 'Europe/Berlin',
+    ownerEmail: DEMO_OWNER_EMAIL,
+    managerEmail: DEMO_MANAGER_EMAIL,
+  });
+}
+
 function printSummary(lanHost: string | undefined): void {
   const phoneAddress = lanHost ? `exp://${lanHost}:${environment.ports.metro}` : 'restart with: npm run dev -- --lan';
   console.log(`
@@ -21,6 +34,10 @@ Chairday is running. Ctrl-C stops it and keeps the data.
   App in a browser   ${getServerUrl(environment, 'metro', lanHost)}
   App on a phone     ${phoneAddress}
   Inbox              ${getServerUrl(environment, 'inbox', lanHost)}  (sign-in codes, e-mail, SMS, push)
+
+  Owner login        ${DEMO_OWNER_EMAIL}
+  Manager login      ${DEMO_MANAGER_EMAIL}
+  Password           ${DEMO_PASSWORD}
 `);
 }
 
@@ -29,6 +46,7 @@ runScript(async () => {
   const lanHost = values.lan ? findLanHost() : undefined;
   console.log('Starting the emulators, the inbox and Metro…');
   await startLocalServers({ environment, includesMetro: true, lanHost });
+  await seedDemoShop().catch((error: unknown) => console.error(`The demo shop was not seeded. ${String(error)}`));
   printSummary(lanHost);
   // Only a signal or a crashed server ends this script.
   await new Promise(() => undefined);
