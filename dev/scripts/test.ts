@@ -1,4 +1,5 @@
-import { isAttached, TEST_ENVIRONMENT } from '../environments';
+import { getTestEnvironment, isAttached, TEST_ENVIRONMENT } from '../environments';
+import { checkIndexes } from '../indexes/check-indexes';
 import { ROOT_DIRECTORY } from '../paths';
 import { startLocalServers } from '../servers/local-servers';
 import { findChromium } from '../servers/prerequisites';
@@ -29,4 +30,6 @@ runScript(async () => {
     args: [require.resolve('jest/bin/jest'), ...jestArguments, '--forceExit', '--selectProjects', ...projects],
     workingDirectory: ROOT_DIRECTORY,
   });
+  // An attached emulator has also served queries that are not this run's, so its check is on request.
+  if (!isAttached() || process.env.CHAIRDAY_WRITE_INDEXES === '1') await checkIndexes(getTestEnvironment());
 });

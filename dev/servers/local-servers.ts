@@ -1,6 +1,7 @@
 import { rmSync } from 'node:fs';
 import { bundleFunctions } from '@chairday/backend/scripts/bundle-functions';
 import { LOOPBACK_HOST, type LocalEnvironment } from '../environments';
+import { clearProjectIds } from '../indexes/project-registry';
 import { startInbox } from '../inbox/start-inbox';
 import { DATA_DIRECTORY } from '../paths';
 import { addServer, exitWithError } from '../scripts/run-script';
@@ -35,6 +36,7 @@ export async function startLocalServers({ environment, includesMetro, lanHost }:
     await assertPortIsFree(serverName, bindHost, port);
   }
 
+  clearProjectIds(environment);
   await prepareFunctions(environment);
   addServer(await startInbox({ host: bindHost, httpPort: environment.ports.inbox, smtpPort: environment.ports.smtp }));
   const childServers = [

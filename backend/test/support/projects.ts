@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { getTestEnvironment, LOOPBACK_HOST } from '@chairday/dev/environments';
+import { recordProjectId } from '@chairday/dev/indexes/project-registry';
 import { getFunctionSettings } from '@chairday/dev/servers/function-settings';
 import { getApps, initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
@@ -17,7 +18,9 @@ export function connectToProject(projectId: string, environment = getTestEnviron
   process.env.FIRESTORE_EMULATOR_HOST = `${LOOPBACK_HOST}:${environment.ports.firestore}`;
   process.env.FIREBASE_AUTH_EMULATOR_HOST = `${LOOPBACK_HOST}:${environment.ports.auth}`;
   process.env.METADATA_SERVER_DETECTION = 'none';
-  const app = getApps().find(({ name }) => name === projectId) ?? initializeApp({ projectId }, projectId);
+  const existingApp = getApps().find(({ name }) => name === projectId);
+  if (!existingApp) recordProjectId(environment, projectId);
+  const app = existingApp ?? initializeApp({ projectId }, projectId);
   const { parameters, secrets } = getFunctionSettings(environment);
   return { db: getFirestore(app), auth: getAuth(app), settings: parseSettings({ ...parameters, ...secrets }) };
 }
