@@ -7,3 +7,4 @@ export * from './refusal-code';
 export * from './refusal';
 export * from './stored-document';
 export * from './region';
+export * from './csv';

@@ -1,0 +1,6 @@
+import type { ReactNode } from 'react';
+
+// PLACEHOLDER
+export function PushListener(): ReactNode {
+  return null;
+}

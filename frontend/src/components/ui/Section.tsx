@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { SPACING } from '../../theme';
+import { Column, Row } from './Stack';
+import { Text } from './Text';
+
+interface SectionProps {
+  title: string;
+  /** Shown at the end of the title's line, usually a `TextButton`. */
+  action?: ReactNode;
+  children?: ReactNode;
+}
+
+export function Section({ title, action, children }: SectionProps): ReactNode {
+  return (
+    <Column gap="sm">
+      <Row justify="space-between" style={styles.header}>
+        <Text variant="label" color="textSecondary" role="heading" style={styles.title}>
+          {title}
+        </Text>
+        {action}
+      </Row>
+      {children}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { minHeight: 20, marginTop: SPACING.xs },
+  title: { flexShrink: 1 },
+});

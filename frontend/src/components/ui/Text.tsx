@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { useIsRtl } from '../../i18n/language-context';
+import { getTextStyle, useColors, type ColorName, type FontWeight, type TextVariant } from '../../theme';
+
+export interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  weight?: FontWeight;
+  isCentered?: boolean;
+  /** Figures of equal width, for times and amounts. */
+  isTabular?: boolean;
+}
+
+export function Text({
+  variant = 'body',
+  color = 'textPrimary',
+  weight,
+  isCentered,
+  isTabular,
+  style,
+  ...props
+}: TextProps): ReactNode {
+  const colors = useColors();
+  const isRtl = useIsRtl();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={variant === 'display' ? 1.3 : 2}
+      {...props}
+      style={[
+        getTextStyle(variant, isRtl, weight),
+        { color: colors[color] },
+        isCentered && { textAlign: 'center' },
+        isTabular && { fontVariant: ['tabular-nums'] },
+        style,
+      ]}
+    />
+  );
+}

@@ -1,0 +1,8 @@
+import type { media as source } from '../en/media';
+import type { Translation } from '../translation';
+
+export const media: Translation<typeof source> = {
+  refusals: {
+    storage_not_configured: 'تخزين الصور والفيديو غير مُعدّ.',
+  },
+};

@@ -1,0 +1,5 @@
+export const media = {
+  refusals: {
+    storage_not_configured: 'Photo and video storage is not set up.',
+  },
+} as const;

@@ -1,0 +1,5 @@
+export const sales = {
+  refusals: {
+    already_paid: 'This appointment already has a payment.',
+  },
+} as const;

@@ -1,0 +1,35 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+
+export interface SessionUser {
+  id: string;
+  email: string;
+}
+
+interface SessionState {
+  /** Undefined until Firebase has restored the stored sign-in; null when signed out. */
+  user: SessionUser | null | undefined;
+  /** The shop that each user last opened on this phone. */
+  shopIdsByUser: Record<string, string | null>;
+}
+
+export const useSessionStore = create<SessionState>()(
+  persist((): SessionState => ({ user: undefined, shopIdsByUser: {} }), {
+    name: 'chairday.session',
+    storage: createJSONStorage(() => AsyncStorage),
+    partialize: ({ shopIdsByUser }) => ({ shopIdsByUser }),
+    skipHydration: true,
+  }),
+);
+
+export function setSessionUser(user: SessionUser | null): void {
+  useSessionStore.setState({ user });
+}
+
+/** Null returns to the shop picker. */
+export function selectShop(shopId: string | null): void {
+  useSessionStore.setState(({ user, shopIdsByUser }) =>
+    user ? { shopIdsByUser: { ...shopIdsByUser, [user.id]: shopId } } : {},
+  );
+}
