@@ -18,6 +18,8 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 64 }),
 }));
 
+jest.mock('zustand', () => require('./resettable-stores').trackedZustand);
+
 jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
 
 jest.mock('expo-font', () => ({

@@ -1,0 +1,2 @@
+export * from '@chairday/backend/test/support';
+export * from './render-app';
