@@ -3,12 +3,13 @@ import {
   moveAppointmentsOperation,
   saveAppointmentOperation,
   undoAppointmentChangeOperation,
+  type Appointment,
   type AppointmentChangeResult,
 } from '@chairday/domain';
-import type { QueryClient } from '@tanstack/react-query';
+import { useQueryClient, type QueryClient } from '@tanstack/react-query';
 import { storeAppointments } from './appointments';
 import type { HandledErrors } from './query-client';
-import type { ShopResource, ShopScope } from './shop-scope';
+import { useShopScope, type ShopResource, type ShopScope } from './shop-scope';
 import { useShopMutation, type ShopMutation } from './use-shop-mutation';
 
 export const APPOINTMENT_RESOURCES: ShopResource[] = [
@@ -43,4 +44,11 @@ export function useChangeStatusMutation(): ShopMutation<typeof changeAppointment
 
 export function useUndoChangeMutation(): ShopMutation<typeof undoAppointmentChangeOperation> {
   return useShopMutation(undoAppointmentChangeOperation, CHANGE_OPTIONS);
+}
+
+/** Returns a function that writes appointments into the cache, for an optimistic update or its rollback. */
+export function useStoreAppointments(): (appointments: readonly Appointment[]) => void {
+  const scope = useShopScope();
+  const queryClient = useQueryClient();
+  return (appointments) => storeAppointments(queryClient, scope, appointments);
 }

@@ -1,4 +1,37 @@
 export const booking = {
+  statusToast: {
+    confirmed: 'Booking for {{name}} confirmed',
+    completed: '{{name}} completed',
+    no_show: '{{name}} marked as a no-show',
+    cancelled: 'Booking for {{name}} cancelled',
+  },
+  bulkStatusToast: {
+    confirmed_one: '{{count}} appointment confirmed',
+    confirmed_other: '{{count}} appointments confirmed',
+    completed_one: '{{count}} appointment completed',
+    completed_other: '{{count}} appointments completed',
+    no_show_one: '{{count}} no-show marked',
+    no_show_other: '{{count}} no-shows marked',
+    cancelled_one: '{{count}} appointment cancelled',
+    cancelled_other: '{{count}} appointments cancelled',
+  },
+  addPayment: 'Add payment',
+  override: {
+    title: 'Use this time anyway?',
+    confirm: 'Use this time',
+    cancel: 'Pick another time',
+  },
+  violations: {
+    outside_hours: 'It is outside working hours.',
+    absence: 'The worker is away that day.',
+    time_block: 'That time is blocked.',
+    min_notice: 'It is in the past or within the minimum notice.',
+    max_per_day: 'The daily maximum of appointments is reached.',
+    slot_taken: 'It overlaps another appointment.',
+    worker_inactive: 'The worker is no longer active.',
+    service_not_assigned: 'The worker does not offer every chosen service.',
+    past_midnight: 'It would end after midnight.',
+  },
   refusals: {
     slot_taken: 'Slot just taken',
     rule_broken: 'That time is no longer available.',
