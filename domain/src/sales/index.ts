@@ -1,1 +1,3 @@
+export * from './day-payments';
+export * from './operations';
 export * from './sale';
