@@ -1,1 +1,3 @@
 export * from './member';
+export * from './operations';
+export * from './sign-in';

@@ -3,4 +3,11 @@ import type { RefusalCodes } from '../platform/refusal-code';
 export const ACCOUNT_REFUSAL_CODES = {
   code_invalid: 'permission-denied',
   code_locked: 'resource-exhausted',
+  password_invalid: 'permission-denied',
+  email_not_sent: 'unavailable',
+  already_member: 'already-exists',
+  invitation_invalid: 'not-found',
+  owner_required: 'failed-precondition',
+  shop_name_mismatch: 'invalid-argument',
+  region_locked: 'failed-precondition',
 } satisfies RefusalCodes;
