@@ -1,6 +1,8 @@
 import * as z from 'zod';
+import { emailSchema, nameSchema, notesSchema } from '../platform/field-schemas';
 import { createSearchTokens, normalizeName } from './customer-search';
 import { customerSummarySchema, summarizeCustomer } from './customer-summary';
+import { phoneSchema } from './phone';
 
 export const customerSchema = z.object({
   id: z.string(),
@@ -19,6 +21,28 @@ export const customerSchema = z.object({
 });
 export type Customer = z.output<typeof customerSchema>;
 
+/** What a member types or imports. */
+export const customerDetailsSchema = z.object({
+  name: nameSchema,
+  phone: phoneSchema.nullable(),
+  email: emailSchema.nullable(),
+  notes: notesSchema,
+});
+export type CustomerDetails = z.output<typeof customerDetailsSchema>;
+
+export function getCustomerDetails({ name, phone, email, notes }: CustomerDetails): CustomerDetails {
+  return { name, phone, email, notes };
+}
+
+/** `customer` with `details`, and with the search fields that follow from them. */
+export function applyCustomerDetails(customer: Customer, details: CustomerDetails, now: number): Customer {
+  return { ...customer, ...getCustomerDetails(details), ...createSearchFields(details), updated_at: now };
+}
+
+function createSearchFields({ name, phone }: CustomerDetails): Pick<Customer, 'normalized_name' | 'search_tokens'> {
+  return { normalized_name: normalizeName(name), search_tokens: createSearchTokens(name, phone) };
+}
+
 export type CustomerFields = Pick<Customer, 'id' | 'name' | 'phone' | 'email' | 'notes' | 'is_guest'>;
 
 export function createCustomer(fields: CustomerFields, now: number): Customer {
@@ -26,8 +50,7 @@ export function createCustomer(fields: CustomerFields, now: number): Customer {
     ...fields,
     portal_enabled: false,
     online_booking_blocked: false,
-    normalized_name: normalizeName(fields.name),
-    search_tokens: createSearchTokens(fields.name, fields.phone),
+    ...createSearchFields(fields),
     summary: summarizeCustomer([], now),
     created_at: now,
     updated_at: now,
