@@ -6,6 +6,7 @@ process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 process.env.METADATA_SERVER_DETECTION = 'none';
 
 const SOURCE_PATTERN = '\\.[jt]sx?$';
+const UNUSED_PRESET_OPTIONS = ['watchPlugins', 'snapshotResolver'];
 
 /** Dependencies that ship only ES modules, which Jest cannot load untransformed. */
 const ES_MODULE_PACKAGES = ['@formatjs', 'nanoid', 'jose', 'uuid'];
@@ -47,7 +48,9 @@ function createNodeProject(displayName, testMatch) {
 }
 
 function createNativeProject(displayName, preset, testMatch) {
-  const { watchPlugins, snapshotResolver, ...projectOptions } = preset;
+  const projectOptions = Object.fromEntries(
+    Object.entries(preset).filter(([name]) => !UNUSED_PRESET_OPTIONS.includes(name)),
+  );
   const {
     [SOURCE_PATTERN]: [, babelOptions],
     ...assetTransformers
@@ -81,7 +84,10 @@ module.exports = {
   // An attached run shares the machine with `npm run dev`.
   maxWorkers: process.env.CHAIRDAY_ATTACH === '1' ? 1 : 2,
   projects: [
-    createNodeProject('unit', ['<rootDir>/{domain/src,backend/src,dev}/**/*.test.{ts,tsx}', '!<rootDir>/dev/test/**']),
+    {
+      ...createNodeProject('unit', ['<rootDir>/{domain/src,backend/src,dev}/**/*.test.{ts,tsx}']),
+      testPathIgnorePatterns: ['<rootDir>/dev/test/'],
+    },
     createNativeProject('unit-native', iosPreset, ['<rootDir>/frontend/src/**/*.test.{ts,tsx}']),
     createNodeProject('backend', ['<rootDir>/backend/test/**/*.test.{ts,tsx}']),
     createNativeProject('ios', iosPreset, NATIVE_TEST_FILES),

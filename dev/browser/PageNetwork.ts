@@ -55,7 +55,7 @@ export class PageNetwork {
 
   /** Leaves reads of the collections unanswered, for a loading state. */
   async delayReads(collectionNames: string[]): Promise<void> {
-    await this.interceptReads(collectionNames, (route) => Promise.resolve(this.settleRequest(route.request())));
+    await this.interceptReads(collectionNames, (route) => this.settleRequest(route.request()));
   }
 
   /** Fails reads of the collections, for an error state. */
@@ -80,7 +80,7 @@ export class PageNetwork {
     await this.page.context().setOffline(false);
   }
 
-  private async interceptReads(collectionNames: string[], handleRead: (route: Route) => Promise<void>): Promise<void> {
+  private async interceptReads(collectionNames: string[], handleRead: (route: Route) => unknown): Promise<void> {
     await this.blockListenStream();
     await this.page.route(isRead, (route, request) =>
       isReadOf(request, collectionNames) ? handleRead(route) : route.fallback(),

@@ -12,7 +12,6 @@ export function getMiddayDemoShop(): Promise<DemoShop> {
   const periodIndex = Math.floor(Date.now() / PERIOD_MS);
   return (demoShop ??= ensureDemoShop({
     environment: getTestEnvironment(),
-    shopId: `northside-${periodIndex}`,
     timeZone: findMiddayTimeZone(periodIndex * PERIOD_MS + HOUR_MS),
     ownerEmail: `owner${periodIndex}@northside.example`,
     managerEmail: `manager${periodIndex}@northside.example`,

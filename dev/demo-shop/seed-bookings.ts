@@ -6,6 +6,7 @@ import type { MemberContext } from '@chairday/backend/src/platform/dependencies'
 import { addDays, DAY_MS, HOUR_MS, MINUTE_MS, parseClockTime, toDate, toInstant } from '@chairday/domain';
 import { SERIES_CUSTOMER } from './demo-customers';
 import { SERIES_CLOCK_TIME, type DemoBooking } from './plan-bookings';
+import { isPaid } from './seed-payments';
 
 type BookingDetails = Pick<DemoBooking, 'id' | 'customer' | 'serviceIds' | 'worker' | 'start'>;
 
@@ -80,7 +81,11 @@ export async function seedDay(context: MemberContext, bookings: DemoBooking[]): 
   await createAppointments(context, selectByStatus('pending'), context.now - bookings.length * MINUTE_MS);
   await changeStatus(context, selectByStatus('cancelled'), bookedAt + 20 * HOUR_MS);
   await changeStatus(context, selectByStatus('no_show'), closedAt);
-  await changeStatus(context, selectByStatus('completed'), closedAt);
+  await changeStatus(
+    context,
+    selectByStatus('completed').filter((booking) => !isPaid(booking, context.now)),
+    closedAt,
+  );
 }
 
 /** Its first occurrence is completed, and its second is today. */

@@ -1,60 +1,62 @@
+import { handleSaveCategory } from '@chairday/backend/src/catalog/categories';
+import { handleSaveProduct, handleSaveService } from '@chairday/backend/src/catalog/items';
 import type { MemberContext } from '@chairday/backend/src/platform/dependencies';
-import {
-  createTestAbsence,
-  createTestCategory,
-  createTestProduct,
-  createTestService,
-  createTestTimeBlock,
-  writeTestDocument,
-} from '@chairday/backend/test/support';
+import { handleSaveTimeBlock } from '@chairday/backend/src/scheduling/time-blocks';
+import { handleSaveAbsence } from '@chairday/backend/src/team/absences';
+import { handleSaveWorker } from '@chairday/backend/src/team/workers';
+import { writeTestDocument } from '@chairday/backend/test/support';
 import { addDays, createCustomer, DAY_MS, toDate } from '@chairday/domain';
 import { DEMO_CATEGORIES, DEMO_PRODUCTS, DEMO_SERVICES } from './demo-catalog';
 import type { DemoCustomer } from './demo-customers';
-import { DEMO_ABSENCE, DEMO_WORKERS } from './demo-team';
+import { DEMO_ABSENCE, DEMO_WORKERS, type DemoWorker } from './demo-team';
 import { getLunchInterval, isWorkingDay } from './plan-bookings';
 
 const LUNCH_DAY_OFFSETS = Array.from({ length: 18 }, (_, index) => index - 3);
 
+/** One at a time, because each new entry sorts last. */
 export async function seedCatalog(context: MemberContext): Promise<void> {
-  await Promise.all([
-    ...DEMO_CATEGORIES.map((category, sort) => createTestCategory(context, { ...category, sort })),
-    ...DEMO_SERVICES.map((service, sort) => createTestService(context, { ...service, sort })),
-    ...DEMO_PRODUCTS.map((product, sort) => createTestProduct(context, { ...product, sort })),
-  ]);
+  const defaults = { available: true, new_category_name: null };
+  for (const category of DEMO_CATEGORIES) await handleSaveCategory(context, category);
+  for (const service of DEMO_SERVICES) await handleSaveService(context, { ...defaults, ...service, worker_ids: null });
+  for (const product of DEMO_PRODUCTS) await handleSaveProduct(context, { ...defaults, ...product });
+}
+
+async function seedLunchBlocks(context: MemberContext, worker: DemoWorker): Promise<void> {
+  const today = toDate(context.now, context.shop.timezone);
+  const dates = LUNCH_DAY_OFFSETS.filter((offset) => isWorkingDay(context, worker, offset)).map((offset) =>
+    addDays(today, offset),
+  );
+  await Promise.all(
+    dates.map((date) =>
+      handleSaveTimeBlock(context, {
+        id: `lunch-${worker.id}-${date}`,
+        worker_id: worker.id,
+        reason: 'Lunch',
+        ...getLunchInterval(context.shop, worker, date),
+      }),
+    ),
+  );
 }
 
 export async function seedTeam(context: MemberContext): Promise<void> {
-  const { shop, now } = context;
-  const today = toDate(now, shop.timezone);
-  for (const [sort, worker] of DEMO_WORKERS.entries()) {
-    await writeTestDocument(context, 'workers', {
+  for (const worker of DEMO_WORKERS) {
+    await handleSaveWorker(context, {
       id: worker.id,
       name: worker.name,
       phone: worker.phone,
       photo_url: null,
-      active: true,
       max_per_day: null,
       min_notice_min: 0,
-      sort,
-      working_hours: shop.opening_hours.map(({ weekday }) => ({ weekday, ...worker.hours })),
+      working_hours: context.shop.opening_hours.map(({ weekday }) => ({ weekday, ...worker.hours })),
       service_ids: worker.serviceIds,
       service_commission_percent: worker.commissionPercent,
       product_commission_percent: 10,
     });
-    const dates = LUNCH_DAY_OFFSETS.filter((offset) => isWorkingDay(context, worker, offset)).map((offset) =>
-      addDays(today, offset),
-    );
-    await Promise.all(
-      dates.map((date) =>
-        createTestTimeBlock(context, {
-          id: `lunch-${worker.id}-${date}`,
-          worker_id: worker.id,
-          ...getLunchInterval(shop, worker, date),
-        }),
-      ),
-    );
+    await seedLunchBlocks(context, worker);
   }
-  await createTestAbsence(context, {
+
+  const today = toDate(context.now, context.shop.timezone);
+  await handleSaveAbsence(context, {
     id: 'course',
     worker_id: DEMO_ABSENCE.worker.id,
     start_date: addDays(today, DEMO_ABSENCE.firstDayOffset),

@@ -1,6 +1,7 @@
 import path from 'node:path';
 import express, { type Express, type RequestHandler } from 'express';
 import { z } from 'zod';
+import { createMediaRouter, MEDIA_PATH } from '../media/media-router';
 import { GATEWAY_PATH, GATEWAY_TOKEN } from './inbox-api';
 import type { MessageStore } from './MessageStore';
 
@@ -47,6 +48,7 @@ export function createHttpApp(store: MessageStore): Express {
   const app = express();
   app.use(express.static(path.join(__dirname, 'public')));
   app.use('/fonts', express.static(FONT_DIRECTORY));
+  app.use(MEDIA_PATH, createMediaRouter());
   app.post(GATEWAY_PATH, express.json(), createGatewayHandler(store));
 
   app.get('/api/messages', (request, response) => {

@@ -1,7 +1,7 @@
 import { networkInterfaces } from 'node:os';
 import { parseArgs } from 'node:util';
 import { DEMO_MANAGER_EMAIL, DEMO_OWNER_EMAIL, DEMO_PASSWORD } from '../demo-shop/demo-logins';
-import { DEVELOPMENT_ENVIRONMENT, getServerUrl } from '../environments';
+import { DEVELOPMENT_ENVIRONMENT, getFunctionUrl, getServerUrl } from '../environments';
 import { startLocalServers } from '../servers/local-servers';
 import { runScript } from './run-script';
 
@@ -19,7 +19,6 @@ async function seedDemoShop(): Promise<void> {
   const { ensureDemoShop } = await import('../demo-shop/demo-shop');
   await ensureDemoShop({
     environment,
-    shopId: 'northside-barbers',
     timeZone: 'Europe/Berlin',
     ownerEmail: DEMO_OWNER_EMAIL,
     managerEmail: DEMO_MANAGER_EMAIL,
@@ -34,6 +33,7 @@ Chairday is running. Ctrl-C stops it and keeps the data.
   App in a browser   ${getServerUrl(environment, 'metro', lanHost)}
   App on a phone     ${phoneAddress}
   Inbox              ${getServerUrl(environment, 'inbox', lanHost)}  (sign-in codes, e-mail, SMS, push)
+  Booking page       ${getFunctionUrl(environment, 'portal', lanHost)}/northside-barbers
 
   Owner login        ${DEMO_OWNER_EMAIL}
   Manager login      ${DEMO_MANAGER_EMAIL}

@@ -49,7 +49,7 @@ export async function startLocalServers({ environment, includesMetro, lanHost }:
     }),
   ];
   if (includesMetro) {
-    childServers.push(startMetro({ environment, isLanEnabled: lanHost !== undefined, onCrash: exitWithError }));
+    childServers.push(startMetro({ environment, lanHost, onCrash: exitWithError }));
   }
   childServers.forEach(addServer);
   await Promise.all(childServers.map((server) => server.ready));

@@ -1,5 +1,5 @@
 import path from 'node:path';
-import type { LocalEnvironment } from '../environments';
+import { getFunctionUrl, type LocalEnvironment } from '../environments';
 import { ROOT_DIRECTORY } from '../paths';
 import { startChildServer, type ChildServer } from './child-server';
 
@@ -10,11 +10,11 @@ export const EXPO_ENVIRONMENT_VARIABLES = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY
 
 interface MetroOptions {
   environment: LocalEnvironment;
-  isLanEnabled: boolean;
+  lanHost: string | undefined;
   onCrash: (error: Error) => void;
 }
 
-export function startMetro({ environment, isLanEnabled, onCrash }: MetroOptions): ChildServer {
+export function startMetro({ environment, lanHost, onCrash }: MetroOptions): ChildServer {
   return startChildServer({
     name: 'Metro',
     command: process.execPath,
@@ -23,11 +23,15 @@ export function startMetro({ environment, isLanEnabled, onCrash }: MetroOptions)
       '--dns-result-order=ipv4first',
       EXPO_CLI_PATH,
       'start',
-      isLanEnabled ? '--lan' : '--localhost',
+      lanHost === undefined ? '--localhost' : '--lan',
       ...['--port', String(environment.ports.metro)],
     ],
     workingDirectory: path.join(ROOT_DIRECTORY, 'dev'),
-    environmentVariables: { ...EXPO_ENVIRONMENT_VARIABLES, EXPO_PUBLIC_LOCAL_ENVIRONMENT: environment.name },
+    environmentVariables: {
+      ...EXPO_ENVIRONMENT_VARIABLES,
+      EXPO_PUBLIC_LOCAL_ENVIRONMENT: environment.name,
+      EXPO_PUBLIC_PORTAL_URL: getFunctionUrl(environment, 'portal', lanHost),
+    },
     readyPattern: /Waiting on/,
     onOutputLine: (line) => {
       if (environment.name === 'development') console.log(line);
