@@ -31,3 +31,17 @@ export type Product = z.output<typeof productSchema>;
 export function isOffered(item: Pick<Service, 'available' | 'archived'>): boolean {
   return item.available && !item.archived;
 }
+
+export type CatalogItem = Service | Product;
+
+/** The collection that holds the items of each kind of category. */
+export const ITEM_COLLECTIONS = { service: 'services', product: 'products' } as const;
+
+/** `categories` with those in `orderedIds` first, in that order, and `sort` renumbered from 0. */
+export function orderCategories(categories: readonly Category[], orderedIds: readonly string[]): Category[] {
+  const getRank = ({ id, sort }: Category): number =>
+    orderedIds.includes(id) ? orderedIds.indexOf(id) : orderedIds.length + sort;
+  return [...categories]
+    .sort((first, second) => getRank(first) - getRank(second))
+    .map((category, sort) => ({ ...category, sort }));
+}

@@ -1,1 +1,3 @@
 export * from './catalog';
+export * from './operations';
+export * from './suggested-menu';

@@ -1,5 +1,8 @@
 import * as z from 'zod';
 
+/** The maximum length of a time block or an absence. */
+export const MAX_TIME_OFF_DAYS = 366;
+
 export const timeBlockSchema = z.object({
   id: z.string(),
   /** Null blocks all workers. */
