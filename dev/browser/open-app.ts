@@ -16,6 +16,9 @@ const LAUNCH_TIMEOUT_MS = 60_000;
 const NETWORK_ERROR_PATTERN =
   /^Failed to load resource|Could not reach Cloud Firestore|WebChannelConnection|RestConnection/;
 
+/** React Native for Web drops `direction` from `StyleSheet.create`, and honours it inline. A phone honours both. */
+const PREVIEW_LIMIT_PATTERN = /^Invalid style property of "direction"/;
+
 type Role = Parameters<Page['getByRole']>[0];
 
 export interface AppPage {
@@ -74,7 +77,7 @@ function collectConsoleErrors(page: Page): string[] {
   );
   page.on('console', (message) => {
     const text = message.text();
-    if (message.type() === 'error' && !NETWORK_ERROR_PATTERN.test(text))
+    if (message.type() === 'error' && !NETWORK_ERROR_PATTERN.test(text) && !PREVIEW_LIMIT_PATTERN.test(text))
       errors.push(`console.error: ${text.slice(0, 600)}`);
   });
   return errors;

@@ -1,11 +1,11 @@
 import { handleSaveCategory } from '@chairday/backend/src/catalog/categories';
 import { handleSaveProduct, handleSaveService } from '@chairday/backend/src/catalog/items';
+import { handleSaveCustomer } from '@chairday/backend/src/customers/save-customer';
 import type { MemberContext } from '@chairday/backend/src/platform/dependencies';
 import { handleSaveTimeBlock } from '@chairday/backend/src/scheduling/time-blocks';
 import { handleSaveAbsence } from '@chairday/backend/src/team/absences';
 import { handleSaveWorker } from '@chairday/backend/src/team/workers';
-import { writeTestDocument } from '@chairday/backend/test/support';
-import { addDays, createCustomer, DAY_MS, toDate } from '@chairday/domain';
+import { addDays, DAY_MS, toDate } from '@chairday/domain';
 import { DEMO_CATEGORIES, DEMO_PRODUCTS, DEMO_SERVICES } from './demo-catalog';
 import type { DemoCustomer } from './demo-customers';
 import { DEMO_ABSENCE, DEMO_WORKERS, type DemoWorker } from './demo-team';
@@ -66,14 +66,10 @@ export async function seedTeam(context: MemberContext): Promise<void> {
 }
 
 export async function seedCustomers(context: MemberContext, customers: DemoCustomer[]): Promise<void> {
-  await Promise.all(
-    customers.map(({ id, name, phone, email, notes, firstDayOffset }) => {
-      const createdAt = context.now + (firstDayOffset - 7) * DAY_MS;
-      return writeTestDocument(
-        context,
-        'customers',
-        createCustomer({ id, name, phone, email, notes, is_guest: false }, createdAt),
-      );
-    }),
-  );
+  for (const { id, name, phone, email, notes, firstDayOffset } of customers) {
+    await handleSaveCustomer(
+      { ...context, now: context.now + (firstDayOffset - 7) * DAY_MS },
+      { customer_id: id, details: { name, phone, email, notes }, expected_details: null },
+    );
+  }
 }

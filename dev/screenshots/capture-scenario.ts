@@ -11,7 +11,7 @@ import type { Scenario } from './scenario';
 const SCREENSHOT_DIRECTORY = path.join(ROOT_DIRECTORY, 'screenshots');
 
 const SMALL_PHONE_VIEWPORT = { width: 320, height: 640 };
-const STATE_TIMEOUT_MS = 30_000;
+const STATE_TIMEOUT_MS = 45_000;
 
 type ReadState = 'loaded' | 'loading' | 'error';
 

@@ -3,7 +3,7 @@ import { parseArgs } from 'node:util';
 import { DEMO_MANAGER_EMAIL, DEMO_OWNER_EMAIL, DEMO_PASSWORD } from '../demo-shop/demo-logins';
 import { DEVELOPMENT_ENVIRONMENT, getFunctionUrl, getServerUrl } from '../environments';
 import { startLocalServers } from '../servers/local-servers';
-import { runScript } from './run-script';
+import { addServer, runScript } from './run-script';
 
 const environment = DEVELOPMENT_ENVIRONMENT;
 
@@ -15,7 +15,9 @@ function findLanHost(): string {
 }
 
 // Imported here, so that an error in the handlers cannot keep the servers from starting.
-async function seedDemoShop(): Promise<void> {
+async function runBackendTasks(lanHost: string | undefined): Promise<void> {
+  const { startScheduler } = await import('../servers/scheduler');
+  addServer(startScheduler(environment, lanHost));
   const { ensureDemoShop } = await import('../demo-shop/demo-shop');
   await ensureDemoShop({
     environment,
@@ -46,7 +48,9 @@ runScript(async () => {
   const lanHost = values.lan ? findLanHost() : undefined;
   console.log('Starting the emulators, the inbox and Metro…');
   await startLocalServers({ environment, includesMetro: true, lanHost });
-  await seedDemoShop().catch((error: unknown) => console.error(`The demo shop was not seeded. ${String(error)}`));
+  await runBackendTasks(lanHost).catch((error: unknown) =>
+    console.error(`The scheduler or the demo shop failed to start. ${String(error)}`),
+  );
   printSummary(lanHost);
   // Only a signal or a crashed server ends this script.
   await new Promise(() => undefined);
