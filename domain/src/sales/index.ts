@@ -1,3 +1,4 @@
 export * from './day-payments';
 export * from './operations';
 export * from './sale';
+export * from './suggestions';
