@@ -35,7 +35,7 @@ service cloud.firestore {
 
       match /{collectionId}/{documentId} {
         allow read: if isMember(shopId) && collectionId in [
-          'absences', 'appointment_events', 'appointments', 'categories', 'customers', 'daily_stats',
+          'absences', 'appointment_events', 'appointments', 'categories', 'customers', 'daily_stats', 'member_alerts',
           'notification_logs', 'products', 'sales', 'series', 'services', 'story_items', 'time_blocks', 'workers'
         ];
       }

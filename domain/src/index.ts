@@ -6,6 +6,7 @@ export * from './media';
 export * from './money';
 export * from './notifications';
 export * from './platform';
+export * from './portal';
 export * from './sales';
 export * from './scheduling';
 export * from './shop';

@@ -13,6 +13,17 @@ const secureUrlSchema = z
   .url({ protocol: /^https?$/, abort: true })
   .refine((url) => url.startsWith('https:') || isLoopbackUrl(url), 'must use https, except on loopback');
 
+const PRIVATE_NETWORK_PATTERN = /^(10\.\d+|192\.168|172\.(1[6-9]|2\d|3[01]))\.\d+\.\d+$/;
+
+/** An address that phones open. A development machine serves it on the local network. */
+const publicUrlSchema = z
+  .url({ protocol: /^https?$/, abort: true })
+  .refine(
+    (url) => secureUrlSchema.safeParse(url).success || PRIVATE_NETWORK_PATTERN.test(new URL(url).hostname),
+    'must use https, except on a private network',
+  )
+  .transform((url) => url.replace(/\/+$/, ''));
+
 const settingsSchema = z
   .object({
     SMTP_URL: z.url({ protocol: /^smtps?$/ }),
@@ -21,10 +32,10 @@ const settingsSchema = z
     GATEWAY_URL: secureUrlSchema,
     GATEWAY_TOKEN: z.string(),
     /** The public address of the `portal` function. */
-    PORTAL_URL: z.url({ protocol: /^https?$/ }),
+    PORTAL_URL: publicUrlSchema,
     /** The bucket's S3 address, and the address at which its objects are read. */
     MEDIA_ENDPOINT: secureUrlSchema,
-    MEDIA_PUBLIC_URL: secureUrlSchema,
+    MEDIA_PUBLIC_URL: publicUrlSchema,
     MEDIA_REGION: z.string(),
     MEDIA_ACCESS_KEY_ID: z.string(),
     MEDIA_SECRET_ACCESS_KEY: z.string(),

@@ -1,1 +1,3 @@
+export * from './media-limits';
+export * from './operations';
 export * from './story-item';

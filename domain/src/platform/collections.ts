@@ -7,6 +7,7 @@ import { workerDaySlotsSchema } from '../appointments/worker-day-slots';
 import { categorySchema, productSchema, serviceSchema } from '../catalog/catalog';
 import { customerSchema } from '../customers/customer';
 import { storyItemSchema } from '../media/story-item';
+import { memberAlertSchema } from '../notifications/member-alert';
 import { notificationLogSchema } from '../notifications/notification-log';
 import { saleSchema } from '../sales/sale';
 import { timeBlockSchema } from '../scheduling/time-block';
@@ -21,6 +22,7 @@ const schemas = {
   customers: customerSchema,
   daily_stats: dailyStatsSchema,
   invitations: invitationSchema,
+  member_alerts: memberAlertSchema,
   members: memberSchema,
   notification_logs: notificationLogSchema,
   products: productSchema,

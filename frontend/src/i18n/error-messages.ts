@@ -10,7 +10,9 @@ function isValidationReason(value: unknown): value is ValidationReason {
 /** What to tell the user about a failed read or write. A refusal's details fill its placeholders. */
 export function getErrorMessage(error: unknown): string {
   if (!(error instanceof Refusal)) return i18next.t('common.unexpectedError');
-  return i18next.t(`refusals.${error.reason}`, { replace: error.details });
+  const template: unknown = i18next.getResource(i18next.language, 'translation', `refusals.${error.reason}`);
+  // The details are only known at run time, whereas `t` requires each placeholder at compile time.
+  return i18next.services.interpolator.interpolate(String(template), error.details, i18next.language, {});
 }
 
 function getTooSmallMessage(origin: string, limit: number): string {

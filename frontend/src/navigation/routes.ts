@@ -1,10 +1,11 @@
+import type { AppointmentStatus } from '@chairday/domain';
 import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
 
 // Type aliases, not interfaces: React Navigation needs their implicit index signature.
 export type TabRoutes = {
   Dashboard: undefined;
-  Schedule: { date?: string; workerId?: string } | undefined;
+  Schedule: { date?: string; workerId?: string; status?: AppointmentStatus } | undefined;
   Customers: undefined;
   Stats: undefined;
   Shop: undefined;

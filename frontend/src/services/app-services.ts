@@ -14,6 +14,8 @@ export interface AppServices {
   mediaPicker: MediaPicker;
   videoCompressor: VideoCompressor;
   fileService: FileService;
+  /** The address of the customers portal, without a trailing slash. */
+  portalUrl: string;
 }
 
 export const ServicesContext = createContext<AppServices | null>(null);

@@ -1,13 +1,9 @@
 import { addDays, getWeekday, getWeekStartDate, listDates, listWeekdayRanges } from '@chairday/domain';
 import type { ReactNode } from 'react';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useToday } from '../../hooks/use-clock';
 import { useShop } from '../../hooks/use-shop';
-import { useIsRtl } from '../../i18n/language-context';
-import { Column, Row } from '../ui';
+import { Column, Row, SwipeArea } from '../ui';
 import { DayCell } from './DayCell';
-
-const SWIPE_DISTANCE = 24;
 
 interface DayStripProps {
   date: string;
@@ -21,18 +17,15 @@ interface DayStripProps {
 export function DayStrip({ date, onSelect, firstDate, minDate = '' }: DayStripProps): ReactNode {
   const shop = useShop();
   const today = useToday();
-  const forwardSign = useIsRtl() ? 1 : -1;
-  const swipe = Gesture.Pan()
-    .runOnJS(true)
-    .activeOffsetX([-SWIPE_DISTANCE, SWIPE_DISTANCE])
-    .onEnd(({ translationX }) => {
-      const nextDate = addDays(date, Math.sign(translationX) * forwardSign * 7);
-      onSelect(nextDate < minDate ? minDate : nextDate);
-    });
+
+  function moveByWeek(step: number): void {
+    const nextDate = addDays(date, step * 7);
+    onSelect(nextDate < minDate ? minDate : nextDate);
+  }
 
   return (
-    <GestureDetector gesture={swipe} touchAction="pan-y">
-      <Row gap="xs" collapsable={false}>
+    <SwipeArea onSwipe={moveByWeek}>
+      <Row gap="xs">
         {listDates(firstDate ?? getWeekStartDate(date, shop.week_start), 7).map((day) => (
           <Column key={day} isFlexible align="center">
             <DayCell
@@ -47,6 +40,6 @@ export function DayStrip({ date, onSelect, firstDate, minDate = '' }: DayStripPr
           </Column>
         ))}
       </Row>
-    </GestureDetector>
+    </SwipeArea>
   );
 }

@@ -32,3 +32,5 @@ export * from './offline-context';
 export * from './sheet-store';
 export * from './toast-store';
 export * from './tones';
+export * from './ProgressBar';
+export * from './SwipeArea';

@@ -1,5 +1,51 @@
 export const media = {
+  stories: {
+    title: 'Stories',
+    add: 'Add photos or videos',
+    hint: 'Shown on your booking page in this order. Hold and drag to rearrange.',
+    full: 'You have {{limit}} stories, the most a shop can have. Delete one to add another.',
+    emptyTitle: 'Show your best work',
+    emptyMessage: 'Photos and videos of up to 60 seconds appear on your booking page.',
+    position: {
+      photo: 'Photo {{position}} of {{total}}',
+      video: 'Video {{position}} of {{total}}',
+    },
+    options: 'Options for {{label}}',
+    moveFirst: 'Move to first',
+    moveEarlier: 'Move earlier',
+    moveLater: 'Move later',
+    deleteTitle: 'Delete this story?',
+    deleteMessage: 'It leaves your booking page and cannot be restored.',
+    previous: 'Previous story',
+    next: 'Next story',
+    loadFailed: 'This story could not be loaded. Check your connection.',
+  },
+  upload: {
+    waiting: 'Waiting',
+    preparing: 'Preparing',
+    uploading: 'Uploading',
+    cancel: 'Cancel upload',
+    dismiss: 'Dismiss',
+  },
+  photo: {
+    add: 'Add photo',
+    change: 'Change photo',
+  },
+  banner: {
+    add: 'Add banner',
+    change: 'Change banner',
+  },
+  permission: {
+    title: 'Chairday cannot see your photos',
+    message: 'Allow access to photos and videos in your phone’s settings, then try again.',
+    openSettings: 'Open Settings',
+  },
   refusals: {
     storage_not_configured: 'Photo and video storage is not set up.',
+    video_too_long: 'Videos must be 60 seconds or shorter.',
+    video_too_large: 'Videos must be 50 MB or less after compression.',
+    media_unreadable: 'This file could not be read. Choose another one.',
+    upload_failed: 'The upload failed.',
+    upload_stalled: 'The upload stopped moving.',
   },
 } as const;

@@ -1,0 +1,2 @@
+export * from './online-rules';
+export * from './operations';

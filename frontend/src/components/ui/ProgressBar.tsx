@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { createThemedStyles, RADIUS } from '../../theme';
+
+export function ProgressBar({ label, fraction }: { label: string; fraction: number }): ReactNode {
+  const styles = useStyles();
+  const percent = Math.round(fraction * 100);
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      style={styles.track}
+    >
+      <View style={[styles.fill, { width: `${percent}%` }]} />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  track: { height: 6, borderRadius: RADIUS.full, overflow: 'hidden', backgroundColor: colors.divider },
+  fill: { height: '100%', borderRadius: RADIUS.full, backgroundColor: colors.accent },
+}));
