@@ -116,3 +116,13 @@ export function useAppointmentSearchQuery(customerIds: readonly string[], from: 
     },
   });
 }
+
+/** Whether the shop has ever had an appointment. It reads one document at most. */
+export function useHasAppointmentsQuery(): UseQueryResult<boolean> {
+  const scope = useShopScope();
+  return useQuery({
+    queryKey: getSelectionKey(scope, 'any'),
+    queryFn: () => readDocuments(scope, 'appointments', [limit(1)]),
+    select: (appointments) => appointments.length > 0,
+  });
+}

@@ -1,4 +1,52 @@
 import type { dashboard as source } from '../en/dashboard';
 import type { Translation } from '../translation';
 
-export const dashboard: Translation<typeof source> = {};
+export const dashboard: Translation<typeof source> = {
+  nextAppointment: 'الموعد التالي',
+  startsIn: 'بعد {{duration}}',
+  servicesWithWorker: '{{services}} مع {{worker}}',
+  revenue: 'إيرادات اليوم',
+  stillToCome: 'متبقية اليوم',
+  counts: {
+    booked: 'محجوزة',
+    confirmed: 'مؤكدة',
+    pending: 'معلّقة',
+    cancelled: 'ملغاة',
+    totalLabel: 'مواعيد اليوم: {{total}}',
+    statusLabel: '{{status}} اليوم: {{total}}',
+  },
+  book: 'حجز',
+  needsYou: {
+    title: 'بانتظارك',
+    request: 'طلب من {{name}}: {{time}}',
+    confirmLabel: 'تأكيد {{name}}',
+    showAll: 'عرض الكل ({{total}})',
+    showFewer: 'عرض أقل',
+    unmarked_zero: 'لا زيارات بانتظار الإنهاء',
+    unmarked_one: 'زيارة بانتظار الإنهاء',
+    unmarked_two: 'زيارتان بانتظار الإنهاء',
+    unmarked_few: '{{count}} زيارات بانتظار الإنهاء',
+    unmarked_many: '{{count}} زيارة بانتظار الإنهاء',
+    unmarked_other: '{{count}} زيارة بانتظار الإنهاء',
+    unmarkedHint: 'تُحتسب في الإيرادات بعد إنهائها. ألغِ تحديد من لم يحضر.',
+    complete: 'إنهاء',
+    completeAll: 'إنهاء الكل',
+    completeSelected: 'إنهاء المحدد ({{total}})',
+    open: 'فتح {{name}}',
+    allMarked: 'تم إنهاء كل الزيارات',
+  },
+  upNext: 'المواعيد القادمة',
+  inProgress: 'جارية الآن',
+  empty: {
+    title: 'لا توجد مواعيد قادمة',
+    message: 'تظهر الحجوزات الجديدة هنا فور تسجيلها.',
+  },
+  setup: {
+    title: 'جهّز صالونك',
+    progress: '{{done}} من {{total}}',
+    done: 'تم',
+    services: { title: 'أضف خدماتك', subtitle: 'ابدأ من قائمة جاهزة' },
+    workers: { title: 'أضف فريقك', subtitle: 'ساعات عملهم وخدماتهم' },
+    appointment: { title: 'سجّل أول موعد', subtitle: 'يكفي الاسم ورقم الهاتف' },
+  },
+};
