@@ -62,3 +62,13 @@ export function listCountryTimeZones(country: string): string[] {
 }
 
 export const timeZoneSchema = z.string().max(64).refine(isTimeZone, createIssue('invalid_choice'));
+
+/** From the start of the first date that `interval` touches to the end of the last one. */
+export function expandToWholeDays({ start, end }: Interval, timeZone: string): Interval {
+  return getDatesInterval(toDate(start, timeZone), toDate(end - 1, timeZone), timeZone);
+}
+
+export function isWholeDays(interval: Interval, timeZone: string): boolean {
+  const { start, end } = expandToWholeDays(interval, timeZone);
+  return start === interval.start && end === interval.end;
+}

@@ -1,4 +1,107 @@
 import type { hours as source } from '../en/hours';
 import type { Translation } from '../translation';
 
-export const hours: Translation<typeof source> = {};
+export const hours: Translation<typeof source> = {
+  from: 'De',
+  until: 'À',
+  firstDay: 'Premier jour',
+  lastDay: 'Dernier jour',
+  week: {
+    closed: 'Fermé',
+    dayOff: 'Repos',
+    toggleDay: 'Horaires le {{weekday}}',
+    addBreak: 'Ajouter une pause',
+    removeBreak: 'Retirer la pause',
+    resumeAt: 'Reprise à',
+    breakAt: 'Pause à',
+    copyTo: 'Copier sur d’autres jours',
+  },
+  selection: {
+    all: 'Tout cocher',
+    none: 'Tout décocher',
+  },
+  opening: {
+    title: 'Horaires d’ouverture',
+    week: 'Chaque semaine',
+    hint: 'Les clients voient ces horaires, et chaque nouveau coiffeur démarre avec eux.',
+    saved: 'Horaires enregistrés',
+  },
+  applyToTeam: {
+    title: 'Modifier aussi les horaires de l’équipe ?',
+    message:
+      'Les horaires d’ouverture sont enregistrés. Les réservations suivent les horaires de chaque coiffeur, qui deviendraient :',
+    apply_one: 'Modifier pour {{count}} coiffeur',
+    apply_other: 'Modifier pour {{count}} coiffeurs',
+    skip: 'Garder leurs horaires',
+    applied: 'Horaires de l’équipe modifiés',
+  },
+  closures: {
+    title: 'Fermetures',
+    add: 'Ajouter une fermeture',
+    hint: 'Un jour férié, ou tout moment sans réservation',
+  },
+  block: {
+    title: 'Bloquer un créneau',
+    editTitle: 'Créneau bloqué',
+    who: 'Pour',
+    everyone: 'Toute l’équipe',
+    allDay: 'Toute la journée',
+    reason: 'Motif (facultatif)',
+    reasons: {
+      lunch: 'Déjeuner',
+      break: 'Pause',
+      training: 'Formation',
+      holiday: 'Jour férié',
+    },
+    saved: 'Créneau bloqué',
+    deleted: 'Le créneau est de nouveau libre',
+  },
+  absence: {
+    title: 'Absence',
+    note: 'Note (facultatif)',
+    notes: {
+      sick: 'Maladie',
+      vacation: 'Congés',
+      dayOff: 'Jour de repos',
+    },
+    saved: 'Absence enregistrée',
+    deleted: 'Absence supprimée',
+  },
+  plan: {
+    titles: {
+      awayToday: '{{name}} s’absente aujourd’hui',
+      awayOnDay: '{{name}} s’absente {{day}}',
+      awayOnDates: '{{name}} s’absente du {{first}} au {{last}}',
+      time_block: 'Rendez-vous sur le créneau bloqué',
+      hours: 'Rendez-vous hors des nouveaux horaires',
+      deactivation: 'Avant de désactiver {{name}}',
+    },
+    affected_one: '{{count}} rendez-vous est à replacer.',
+    affected_other: '{{count}} rendez-vous sont à replacer.',
+    summaries: {
+      allSameTime: 'Avec ce plan, aucun client ne change d’heure.',
+      mostSameTime: 'Voici un plan qui garde la même heure pour la plupart.',
+      nearestTime: 'Voici un plan avec les créneaux libres les plus proches.',
+      noMoves: 'Appelez le client, ou touchez un rendez-vous pour le déplacer ou l’annuler.',
+    },
+    truncated: 'Voici les {{limit}} premiers. Les autres suivront une fois ceux-ci réglés.',
+    outcomes: {
+      same_time: 'Même heure',
+      new_time: 'Nouvelle heure',
+      no_slot: 'Aucun créneau libre',
+      kept: 'Non déplacés',
+    },
+    onlyWorker: 'proposé par {{name}} uniquement',
+    formerTime: 'auparavant {{time}}',
+    changeRow: '{{customer}} : {{worker}}, modifier',
+    call: 'Appeler {{customer}}',
+    otherTime: 'Un autre jour ou une autre heure',
+    keep: 'Ne pas le déplacer',
+    move: 'Déplacer ({{total}})',
+    moveAndNotify_one: 'En déplacer {{count}} et prévenir le client',
+    moveAndNotify_other: 'En déplacer {{count}} et prévenir les clients',
+    moved_one: '{{count}} rendez-vous déplacé',
+    moved_other: '{{count}} rendez-vous déplacés',
+    settled: 'Tous les rendez-vous sont réglés',
+  },
+};
