@@ -1,6 +1,17 @@
 import type { ReactNode } from 'react';
+import { useAvailabilityQuery } from '../../api/availability';
+import { useDateListener, useShopSync } from '../../api/live/use-live-updates';
+import { useToday } from '../../hooks/use-clock';
+import { useConnectionStore } from '../../stores/connection';
 
-// PLACEHOLDER
+/** Keeps the open shop's cached data and the connection state current. Mount it once. */
 export function LiveConnection(): ReactNode {
+  const today = useToday();
+  const visibleDate = useConnectionStore((store) => store.visibleDate);
+  // The offline copy needs today's blocks and absences, also when the Schedule is never opened.
+  useAvailabilityQuery(today);
+  useShopSync();
+  useDateListener(today);
+  useDateListener(visibleDate === today ? null : visibleDate);
   return null;
 }
