@@ -1,4 +1,4 @@
-import type { Customer } from '@chairday/domain';
+import type { Customer, ShopCollectionName } from '@chairday/domain';
 import type { ShopContext } from '../platform/dependencies';
 import { encodeFields, getShopCollection } from '../platform/firestore';
 import { splitIntoChunks } from './split-into-chunks';
@@ -7,7 +7,7 @@ const DOCUMENTS_PER_TRANSACTION = 100;
 
 async function updateCustomerDocuments(
   context: ShopContext,
-  name: 'appointments' | 'appointment_events' | 'sales',
+  name: ShopCollectionName,
   customerId: string,
   fields: object,
 ): Promise<void> {
@@ -23,7 +23,7 @@ async function updateCustomerDocuments(
 }
 
 /**
- * Writes the id, name and phone of `replacement` into the appointments, history events and sales of `customerId`.
+ * Writes the id, name and phone of `replacement` into the appointments, events, alerts, logs and sales of `customerId`.
  * Null makes them anonymous, and clears the appointments' notes. Safe to repeat.
  */
 export async function replaceCustomerCopies(
@@ -39,6 +39,8 @@ export async function replaceCustomerCopies(
     ...appointmentFields,
     updated_at,
   });
-  await updateCustomerDocuments(context, 'appointment_events', customerId, reference);
+  for (const name of ['appointment_events', 'member_alerts', 'notification_logs'] as const) {
+    await updateCustomerDocuments(context, name, customerId, reference);
+  }
   await updateCustomerDocuments(context, 'sales', customerId, { ...reference, updated_at });
 }
