@@ -1,8 +1,9 @@
 import {
   getWorkerDayId,
-  isActiveStatus,
   isStrictViolation,
-  listSlotViolations,
+  listChangeViolations,
+  needsSlotCheck,
+  omitOverridden,
   Refusal,
   toSlotRow,
   type AppointmentChangeResult,
@@ -19,18 +20,6 @@ export interface Allocation {
   workerDays: WorkerDaySlots[];
 }
 
-/** Whether the change makes the appointment occupy time that it did not occupy before. */
-export function needsSlotCheck({ before, after }: AppointmentChange): boolean {
-  if (!isActiveStatus(after.status)) return false;
-  if (before === null || !isActiveStatus(before.status)) return true;
-  const hasNewService = after.services.some(
-    (item) => !before.services.some((old) => old.service_id === item.service_id),
-  );
-  return (
-    hasNewService || before.worker_id !== after.worker_id || before.start !== after.start || before.end < after.end
-  );
-}
-
 function applyChanges(workerDays: WorkerDaySlots[], changes: AppointmentChange[]): WorkerDaySlots[] {
   const appointments = changes.map((change) => change.after);
   return workerDays.map((day) => ({
@@ -44,29 +33,24 @@ function applyChanges(workerDays: WorkerDaySlots[], changes: AppointmentChange[]
 
 function listBlockingViolations(
   { shop, now }: ShopContext,
-  { before, after }: AppointmentChange,
+  change: AppointmentChange,
   schedule: ScheduleRules & { workerDays: WorkerDaySlots[] },
   overrides: NonNullable<ChangePlan['overrides']>,
 ): SlotViolation[] {
+  const { after } = change;
   const worker = schedule.workers.find((item) => item.id === after.worker_id);
   if (worker === undefined) throw new Error(`Worker ${after.worker_id} was not read for appointment ${after.id}`);
   const rows = schedule.workerDays.find((day) => day.id === getWorkerDayId(after))?.rows ?? [];
-  const keepsStart = before?.start === after.start && before.worker_id === after.worker_id;
+  const appointments = rows.map((row) => ({ ...row, worker_id: worker.id }));
+  const violations = listChangeViolations(
+    { ...schedule, timeZone: shop.timezone, now, worker, appointments, excludedAppointmentId: after.id },
+    change,
+  );
 
-  return listSlotViolations({
-    ...schedule,
-    timeZone: shop.timezone,
-    now,
-    worker,
-    slot: after,
-    serviceIds: after.services.map((service) => service.service_id),
-    appointments: rows.map((row) => ({ ...row, worker_id: worker.id })),
-    excludedAppointmentId: after.id,
-  }).filter((violation) => {
-    if (overrides === 'overlap_only') return violation === 'slot_taken';
-    if (violation === 'min_notice' && keepsStart) return false;
-    return isStrictViolation(violation) || !overrides.includes(violation);
-  });
+  if (overrides !== 'overlap_only') return omitOverridden(violations, change.overrides ?? overrides);
+  return violations.filter(
+    (violation) => violation === 'slot_taken' || (violation === 'worker_inactive' && after.start > now),
+  );
 }
 
 function createViolationRefusal(appointmentId: string, violations: SlotViolation[]): Refusal {

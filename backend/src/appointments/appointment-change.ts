@@ -15,11 +15,13 @@ export interface AppointmentChange {
   kind: AppointmentEventKind;
   before: Appointment | null;
   after: Appointment;
+  /** Replaces the plan's list of `overrides` for this change. */
+  overrides?: readonly OverridableViolation[];
 }
 
 export interface ChangePlan {
   changes: AppointmentChange[];
-  /** Broken rules to accept, or `overlap_only` to check nothing else. Default: none. */
+  /** Broken rules to accept. `overlap_only` refuses only an overlap, or a future start with an inactive worker. */
   overrides?: readonly OverridableViolation[] | 'overlap_only';
   /** Leaves out a conflicting change and lists it, instead of refusing them all. */
   skipsConflicts?: boolean;

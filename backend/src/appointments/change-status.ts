@@ -1,5 +1,6 @@
 import {
   findTransitionRefusal,
+  isActiveStatus,
   Refusal,
   type Appointment,
   type AppointmentChangeResult,
@@ -46,6 +47,7 @@ export function handleChangeAppointmentStatus(
       const changes = occurrences
         .flat()
         .filter((appointment) => appointment.status !== status)
+        .filter((appointment) => scope === 'single' || isActiveStatus(appointment.status))
         .map((appointment) => planStatusChange(transaction, context, appointment, status));
       return { changes: await Promise.all(changes) };
     },

@@ -1,5 +1,6 @@
 import {
   appointmentStateSchema,
+  needsSlotCheck,
   summarizeWorkerDay,
   type AppointmentChangeResult,
   type AppointmentEvent,
@@ -9,7 +10,7 @@ import { FieldPath, type Transaction } from 'firebase-admin/firestore';
 import { refreshCustomerSummaries } from '../customers/refresh-summary';
 import { enqueueChangeMessages } from '../notifications/enqueue-change-messages';
 import { getShopCollection, listData, readRequiredDocuments, type ShopScope } from '../platform/firestore';
-import { allocateSlots, needsSlotCheck, type Allocation } from './allocate-slots';
+import { allocateSlots, type Allocation } from './allocate-slots';
 import type { ChangeContext, ChangeRequest, CommittedChange } from './appointment-change';
 import { readScheduleRules, readWorkerDays } from './schedule-snapshot';
 

@@ -1,6 +1,7 @@
 import {
   expandRecurrence,
   getAppointmentTimes,
+  getOccurrenceOverrides,
   Refusal,
   sumBy,
   type Appointment,
@@ -70,8 +71,12 @@ export async function planCreation(
   }));
 
   return {
-    changes: appointments.map((after) => ({ kind: 'created', before: null, after })),
-    overrides: request.overrides,
+    changes: appointments.map((after, index) => ({
+      kind: 'created',
+      before: null,
+      after,
+      overrides: getOccurrenceOverrides(request.overrides, index),
+    })),
     skipsConflicts: recurrence !== null,
     writeRelatedDocuments: (stored) => {
       const { newCustomer } = customer;

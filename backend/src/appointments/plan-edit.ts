@@ -1,14 +1,15 @@
+import { isDeepStrictEqual } from 'node:util';
 import {
   addDays,
   countDaysBetween,
   getAppointmentTimes,
+  getOccurrenceOverrides,
   isActiveStatus,
   sumBy,
   toDate,
   toInstant,
   toMinuteOfDay,
   type Appointment,
-  type BookedService,
   type RequestOf,
   type saveAppointmentOperation,
 } from '@chairday/domain';
@@ -25,23 +26,40 @@ function hasSameServices(appointment: Appointment, serviceIds: readonly string[]
   return bookedIds.length === serviceIds.length && bookedIds.every((id) => serviceIds.includes(id));
 }
 
-/** A following occurrence moves by the same number of days as `edited`, to the same wall-clock time. */
-function getOccurrenceStart(occurrence: Appointment, edited: Appointment, start: number, timeZone: string): number {
-  if (occurrence.id === edited.id) return start;
-  if (edited.start === start) return occurrence.start;
-  const date = addDays(occurrence.date, countDaysBetween(edited.date, toDate(start, timeZone)));
+/** `occurrence` moves by the same number of days as `before` does to `start`, and to the same wall-clock time. */
+function shiftStart(occurrence: Appointment, before: Appointment, start: number, timeZone: string): number {
+  const date = addDays(occurrence.date, countDaysBetween(before.date, toDate(start, timeZone)));
   return toInstant(date, toMinuteOfDay(start, timeZone), timeZone);
 }
 
-function withServices(appointment: Appointment, services: BookedService[]): Appointment {
-  if (
-    hasSameServices(
-      appointment,
-      services.map((service) => service.service_id),
-    )
-  )
-    return appointment;
-  return { ...appointment, services, price_minor: sumBy(services, (service) => service.price_minor) };
+/** Copies to a following `occurrence` only what the edit changed, so that its own exceptions stay. */
+function propagateEdit(
+  occurrence: Appointment,
+  before: Appointment,
+  after: Appointment,
+  timeZone: string,
+): Appointment {
+  const getSource = (field: keyof Appointment): Appointment =>
+    isDeepStrictEqual(before[field], after[field]) ? occurrence : after;
+  const { customer_id, customer_name, customer_phone } = getSource('customer_id');
+  const { services, price_minor } = getSource('services');
+  const start = before.start === after.start ? occurrence.start : shiftStart(occurrence, before, after.start, timeZone);
+  return {
+    ...occurrence,
+    ...getAppointmentTimes(start, services, timeZone),
+    customer_id,
+    customer_name,
+    customer_phone,
+    services,
+    price_minor,
+    worker_id: getSource('worker_id').worker_id,
+    notes: getSource('notes').notes,
+  };
+}
+
+function createChange(before: Appointment, after: Appointment): AppointmentChange {
+  const isMoved = before.start !== after.start || before.worker_id !== after.worker_id;
+  return { kind: isMoved ? 'moved' : 'edited', before, after };
 }
 
 /** Only the notes of an appointment with a final status can change. */
@@ -67,28 +85,32 @@ export async function planEdit(
   const edited = await readAppointmentAtVersion(transaction, context, request.appointment_id, expectedVersion);
   if (!isActiveStatus(edited.status)) return planNotesEdit(edited, request);
 
-  const [occurrences, { fields, newCustomer }, services] = await Promise.all([
+  const [[, ...following], { fields, newCustomer }, services] = await Promise.all([
     readOccurrences(transaction, context, edited, request.scope),
     resolveCustomer(transaction, context, request.customer),
     resolveServices(transaction, context, request.service_ids, edited.services),
   ]);
-  const changes = occurrences.map((before): AppointmentChange => {
-    const priced = withServices(before, services);
-    const start = getOccurrenceStart(before, edited, request.start, timeZone);
-    const isMoved = start !== before.start || request.worker_id !== before.worker_id;
-    const after = {
-      ...priced,
-      ...fields,
-      ...getAppointmentTimes(start, priced.services, timeZone),
-      worker_id: request.worker_id,
-      notes: request.notes === edited.notes ? before.notes : request.notes,
-    };
-    return { kind: isMoved ? 'moved' : 'edited', before, after };
-  });
+  const updated = {
+    ...edited,
+    ...fields,
+    ...getAppointmentTimes(request.start, services, timeZone),
+    ...(!hasSameServices(edited, request.service_ids) && {
+      services,
+      price_minor: sumBy(services, (service) => service.price_minor),
+    }),
+    worker_id: request.worker_id,
+    notes: request.notes,
+  };
+  const followingChanges = following
+    .map((occurrence) => createChange(occurrence, propagateEdit(occurrence, edited, updated, timeZone)))
+    .filter(({ before, after }) => !isDeepStrictEqual(before, after));
+  const changes = [createChange(edited, updated), ...followingChanges].map((change, index) => ({
+    ...change,
+    overrides: getOccurrenceOverrides(request.overrides, index),
+  }));
 
   return {
     changes,
-    overrides: request.overrides,
     skipsConflicts: changes.length > 1,
     writeRelatedDocuments: () => {
       if (newCustomer) transaction.create(getShopCollection(context, 'customers').doc(newCustomer.id), newCustomer);

@@ -16,8 +16,9 @@ function planUndo({ member, now }: MemberContext, event: AppointmentEvent, curre
   const createRefusal = (cause: string): Refusal =>
     new Refusal('undo_unavailable', `Change ${event.change_id} cannot be undone: ${cause}`);
 
-  if (event.before === null || !['moved', 'status_changed'].includes(event.kind))
+  if (event.before === null || !['moved', 'status_changed'].includes(event.kind)) {
     throw createRefusal(`its kind is ${event.kind}`);
+  }
   if (event.actor?.user_id !== member.user_id) throw createRefusal('it has another author');
   if (now - event.created_at > UNDO_WINDOW_MS) throw createRefusal(`it is older than ${UNDO_WINDOW_MS} ms`);
   if (current.version !== event.version) throw createRefusal(`appointment ${current.id} has changed since`);
