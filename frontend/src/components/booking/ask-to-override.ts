@@ -16,7 +16,7 @@ export function askToOverride(
   onConfirm: (overrides: OverridableViolation[]) => void,
 ): void {
   const strictViolation = violations.find(isStrictViolation);
-  const overrides = violations.filter((violation) => !isStrictViolation(violation));
+  const overrides = violations.flatMap((violation) => (isStrictViolation(violation) ? [] : [violation]));
   if (strictViolation) {
     showToast({ message: describeViolations([strictViolation]), isError: true });
   } else if (overrides.length === 0) {

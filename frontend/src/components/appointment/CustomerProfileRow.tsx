@@ -1,0 +1,25 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useCustomerQuery } from '../../api/customers';
+import { useShopNavigation } from '../../navigation/routes';
+import { joinParts } from '../booking/use-appointment-text';
+import { closeAllSheets, ListRow } from '../ui';
+
+export function CustomerProfileRow({ customerId }: { customerId: string }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useShopNavigation();
+  const { data: customer } = useCustomerQuery(customerId);
+  const noShowCount = customer?.summary.no_show_count ?? 0;
+  const highlights = joinParts(noShowCount > 0 && t('booking.detail.noShows', { count: noShowCount }), customer?.notes);
+  return (
+    <ListRow
+      icon="person-outline"
+      title={t('booking.detail.customerProfile')}
+      subtitle={highlights || t('booking.detail.customerProfileHint')}
+      onPress={() => {
+        closeAllSheets();
+        navigation.navigate('CustomerDetail', { customerId });
+      }}
+    />
+  );
+}

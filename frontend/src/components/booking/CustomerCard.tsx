@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormatter } from '../../hooks/use-formatter';
+import { Avatar, ListCard, ListRow, openSheet, TextButton } from '../ui';
+import { getCustomerSummary, type BookingCustomer } from './booking-draft';
+import { CustomerPickerSheet } from './CustomerPicker';
+import { joinParts, useAppointmentText } from './use-appointment-text';
+
+interface CustomerCardProps {
+  customer: BookingCustomer;
+  isPrefilled: boolean;
+  onChange: (customer: BookingCustomer) => void;
+}
+
+export function CustomerCard({ customer, isPrefilled, onChange }: CustomerCardProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatPhone } = useFormatter();
+  const { formatLastVisit } = useAppointmentText();
+  const openPicker = (): void => openSheet(<CustomerPickerSheet onSelect={onChange} />);
+
+  if (customer.kind === 'none') {
+    return (
+      <ListCard>
+        <ListRow
+          icon="person-add-outline"
+          title={t('booking.customer.add')}
+          subtitle={t('booking.customer.optional')}
+          onPress={openPicker}
+        />
+      </ListCard>
+    );
+  }
+
+  const summary = getCustomerSummary(customer);
+  const subtitle = joinParts(
+    summary ? formatLastVisit(summary) : customer.phone !== null && formatPhone(customer.phone),
+    customer.kind === 'guest' && t('booking.guest.title'),
+    isPrefilled && t('booking.customer.prefilled'),
+  );
+  return (
+    <ListCard>
+      <ListRow
+        leading={<Avatar name={customer.name} />}
+        title={customer.name}
+        subtitle={subtitle}
+        action={
+          <TextButton
+            label={t('common.actions.change')}
+            aria-label={t('booking.customer.change')}
+            onPress={openPicker}
+          />
+        }
+      />
+    </ListCard>
+  );
+}

@@ -1,0 +1,69 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useCustomerSearchQuery } from '../../api/customer-search';
+import { Chip, ListCard, openSheet, QueryContent, Row, SearchField, Section, Sheet, Text, useCloseSheet } from '../ui';
+import { toBookingCustomer, type BookingCustomer } from './booking-draft';
+import { CustomerOptionRow } from './CustomerOptionRow';
+import { GuestSheet } from './GuestSheet';
+
+interface CustomerPickerProps {
+  onSelect: (customer: BookingCustomer) => void;
+}
+
+/** Recent customers, search, a new guest, or nobody. */
+export function CustomerPicker({ onSelect }: CustomerPickerProps): ReactNode {
+  const { t } = useTranslation();
+  const [searchText, setSearchText] = useState('');
+  const customersQuery = useCustomerSearchQuery(searchText);
+  const isSearching = searchText.trim() !== '';
+
+  return (
+    <>
+      <SearchField label={t('booking.customer.search')} value={searchText} onChangeText={setSearchText} />
+      <Row wraps>
+        <Chip
+          icon="person-add-outline"
+          label={t('booking.guest.title')}
+          onPress={() => openSheet(<GuestSheet searchText={searchText.trim()} onSelect={onSelect} />)}
+        />
+        <Chip icon="walk-outline" label={t('booking.customer.none')} onPress={() => onSelect({ kind: 'none' })} />
+      </Row>
+      <Section title={t(isSearching ? 'booking.customer.matches' : 'booking.customer.recent')}>
+        <QueryContent query={customersQuery}>
+          {(customers) =>
+            customers.length === 0 ? (
+              <Text color="textSecondary">
+                {t(isSearching ? 'booking.customer.noMatches' : 'booking.customer.empty')}
+              </Text>
+            ) : (
+              <ListCard>
+                {customers.map((customer) => (
+                  <CustomerOptionRow
+                    key={customer.id}
+                    customer={customer}
+                    onPress={() => onSelect(toBookingCustomer(customer))}
+                  />
+                ))}
+              </ListCard>
+            )
+          }
+        </QueryContent>
+      </Section>
+    </>
+  );
+}
+
+export function CustomerPickerSheet({ onSelect }: CustomerPickerProps): ReactNode {
+  const { t } = useTranslation();
+  const close = useCloseSheet();
+  return (
+    <Sheet title={t('booking.customer.title')} isTall>
+      <CustomerPicker
+        onSelect={(customer) => {
+          close();
+          onSelect(customer);
+        }}
+      />
+    </Sheet>
+  );
+}
