@@ -1,6 +1,18 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
+import { CodeScreen } from '../screens/auth/CodeScreen';
+import { PasswordScreen } from '../screens/auth/PasswordScreen';
+import { SignInScreen } from '../screens/auth/SignInScreen';
+import type { AuthRoutes } from './onboarding-routes';
 
-// PLACEHOLDER
+const Stack = createNativeStackNavigator<AuthRoutes>();
+
 export function AuthStack(): ReactNode {
-  return null;
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="SignIn" component={SignInScreen} />
+      <Stack.Screen name="Password" component={PasswordScreen} />
+      <Stack.Screen name="Code" component={CodeScreen} />
+    </Stack.Navigator>
+  );
 }

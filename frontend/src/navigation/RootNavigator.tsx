@@ -1,6 +1,7 @@
 import { hideAsync } from 'expo-splash-screen';
 import { useEffect, type ReactNode } from 'react';
 import { useAuthSubscription } from '../api/auth';
+import { useClosedShopCleanup } from '../api/closed-shop-cleanup';
 import { useSessionStore } from '../stores/session';
 import { AuthStack } from './AuthStack';
 import { NavigationRoot } from './NavigationRoot';
@@ -13,6 +14,7 @@ export function RootNavigator(): ReactNode {
   const user = useSessionStore((state) => state.user);
   const shopId = useSessionStore((state) => (state.user ? state.shopIdsByUser[state.user.id] : null));
   const isRestored = user !== undefined;
+  useClosedShopCleanup(isRestored && !shopId);
 
   useEffect(() => {
     if (isRestored) void hideAsync();

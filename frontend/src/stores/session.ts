@@ -7,6 +7,8 @@ export interface SessionUser {
   email: string;
 }
 
+const SIGNED_OUT_USER: SessionUser = { id: '', email: '' };
+
 interface SessionState {
   /** Undefined until Firebase has restored the stored sign-in; null when signed out. */
   user: SessionUser | null | undefined;
@@ -32,4 +34,14 @@ export function selectShop(shopId: string | null): void {
   useSessionStore.setState(({ user, shopIdsByUser }) =>
     user ? { shopIdsByUser: { ...shopIdsByUser, [user.id]: shopId } } : {},
   );
+}
+
+/** After a sign-out, so that the next sign-in starts at the shop picker. */
+export function clearSelectedShops(): void {
+  useSessionStore.setState({ shopIdsByUser: {} });
+}
+
+/** The signed-in user, for screens that only they can reach. Empty for the moment between sign-out and unmount. */
+export function useSessionUser(): SessionUser {
+  return useSessionStore((state) => state.user) ?? SIGNED_OUT_USER;
 }

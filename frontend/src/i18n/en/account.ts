@@ -1,1 +1,51 @@
-export const account = {} as const;
+export const account = {
+  title: 'Account',
+  roles: { owner: 'Owner', manager: 'Manager' },
+  roleAt: '{{role}} · {{name}}',
+  preferences: 'Preferences',
+  shops: 'Shops',
+  language: 'Language',
+  languageRestart: 'The app restarts for a change to or from Arabic.',
+  followPhone: 'Same as the phone',
+  theme: { title: 'Theme', light: 'Light', dark: 'Dark' },
+  switchShop: 'Switch or add a shop',
+  switchShopHint: 'Your shops and invitations',
+  cannotBeUndone: 'You cannot undo this. Continue?',
+  password: {
+    title: 'Set a password',
+    hint: 'Sign in without waiting for a code',
+    explanation: 'It replaces any earlier password. Codes by e-mail keep working.',
+    label: 'New password',
+    save: 'Save password',
+    confirmTitle: 'Confirm it is you',
+    saved: 'Password saved',
+  },
+  leave: {
+    action: 'Leave this shop',
+    title: 'Leave {{name}}?',
+    message: 'You lose access at once. The owner can invite you again.',
+    confirm: 'Leave shop',
+  },
+  deleteShop: {
+    action: 'Delete this shop',
+    hint: 'To leave instead, hand it over in Members',
+    title: 'Delete {{name}}?',
+    message:
+      'Its appointments, customers, sales and stories are erased for good. Managers lose access, the booking link stops working, and customers are not told.',
+    typeName: 'Type “{{name}}” to confirm',
+    confirm: 'Delete shop for good',
+  },
+  signOut: {
+    action: 'Sign out',
+    pending: 'Signing out…',
+    title: 'Sign out?',
+    message: 'Alerts stop, and the offline schedule is erased from this phone.',
+  },
+  deleteAccount: {
+    action: 'Delete account',
+    title: 'Delete your account?',
+    message: 'You leave every shop and your sign-in is erased for good. The shops keep their own records.',
+    ownsShops: 'You own {{names}}. Hand over or delete each shop you own first.',
+    hold: 'Hold to delete account',
+  },
+} as const;

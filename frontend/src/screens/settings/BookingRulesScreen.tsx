@@ -1,11 +1,22 @@
 import type { ReactNode } from 'react';
-import { ListSkeleton, Screen } from '../../components/ui';
+import { useTranslation } from 'react-i18next';
+import { useUpdateShopMutation } from '../../api/shop';
+import {
+  ConfirmationSection,
+  MessagesSection,
+  OnlineBookingSection,
+} from '../../components/settings/BookingRuleSections';
+import { useShopDraft } from '../../components/settings/use-shop-draft';
+import { Button, Screen } from '../../components/ui';
 
-// PLACEHOLDER
 export function BookingRulesScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { saveButtonProps, ...shopDraft } = useShopDraft(useUpdateShopMutation());
   return (
-    <Screen title="BookingRules">
-      <ListSkeleton />
+    <Screen title={t('settings.rules.title')} footer={<Button {...saveButtonProps} />}>
+      <ConfirmationSection {...shopDraft} />
+      <OnlineBookingSection {...shopDraft} />
+      <MessagesSection {...shopDraft} />
     </Screen>
   );
 }
