@@ -50,4 +50,4 @@ export function TipPicker({ billMinor, tipMinor, onChange }: TipPickerProps): Re
   );
 }
 
-const styles = StyleSheet.create({ tile: { flexGrow: 1, minWidth: 62, paddingHorizontal: SPACING.sm } });
+const styles = StyleSheet.create({ tile: { flexGrow: 1, minWidth: '22%', paddingHorizontal: SPACING.sm } });

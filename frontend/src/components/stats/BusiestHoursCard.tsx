@@ -26,8 +26,7 @@ export function BusiestHoursCard({ hours, counts, rows }: HourlyBookings): React
   const hourIndex = touchedHourIndex ?? findPeakIndex(counts);
 
   const formatHour = (index: number): string => formatter.formatMinuteOfDay((hours[index] ?? 0) * 60);
-  const describeCount = (label: string, count = 0): string =>
-    t('stats.labelledValue', { label, value: t('stats.bookingCount', { count }) });
+  const describeCount = (label: string, count = 0): string => `${label} · ${t('stats.bookingCount', { count })}`;
 
   function describeCell(cell: HeatmapCell, style: 'weekday' | 'weekdayShort'): string {
     const row = rows[cell.rowIndex];

@@ -9,7 +9,7 @@ import { Icon, openSheet, Row, Text, Touchable } from '../ui';
 import { formatPeriod } from './format-period';
 
 const HEIGHT = 36;
-const ARROW_WIDTH = 32;
+const ARROW_WIDTH = 28;
 const SLOP = (MIN_TOUCH_SIZE - HEIGHT) / 2;
 const ARROW_SLOP = {
   top: SLOP,
@@ -66,6 +66,6 @@ export function PeriodStepper({ period, onSelectDate }: PeriodStepperProps): Rea
 const useStyles = createThemedStyles((colors) => ({
   stepper: { borderRadius: RADIUS.full, borderWidth: 1, borderColor: colors.divider, backgroundColor: colors.surface },
   arrow: { width: ARROW_WIDTH, height: HEIGHT, alignItems: 'center', justifyContent: 'center' },
-  period: { flexGrow: 1, minWidth: MIN_TOUCH_SIZE, minHeight: HEIGHT, justifyContent: 'center' },
-  label: { fontSize: 14 },
+  period: { flex: 1, minHeight: HEIGHT, justifyContent: 'center' },
+  label: { fontSize: 14, lineHeight: 18 },
 }));

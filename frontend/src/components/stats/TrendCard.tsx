@@ -65,7 +65,7 @@ export function TrendCard(props: TrendCardProps): ReactNode {
   const pointTexts = trend.points.map((point) => {
     const label =
       point.hour === null ? formatter.formatDate(point.date, 'medium') : formatter.formatMinuteOfDay(point.hour * 60);
-    return t('stats.labelledValue', { label, value: formatValue(getValue(point) ?? 0) });
+    return `${label} · ${formatValue(getValue(point) ?? 0)}`;
   });
   const period = t(`stats.previousPeriod.${unit}`);
   const previous = formatValue(change.previous);
@@ -82,7 +82,10 @@ export function TrendCard(props: TrendCardProps): ReactNode {
         {title}
       </Text>
       <Row justify="space-between" wraps>
-        <DisplayAmount value={formatValue(total)} />
+        <DisplayAmount
+          value={formatValue(total)}
+          aria-label={t('stats.labelledValue', { label: title, value: formatValue(total) })}
+        />
         {change.percent !== null && <ChangeBadge percent={change.percent} />}
       </Row>
       <Column gap="xs">

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useWorkersQuery } from '../../api/workers';
+import { SPACING } from '../../theme';
 import { Avatar, Chip, openSheet, OptionSheet, type Option } from '../ui';
 
 interface WorkerFilterProps {
@@ -36,4 +37,4 @@ export function WorkerFilter({ workerId, onSelect }: WorkerFilterProps): ReactNo
   );
 }
 
-const styles = StyleSheet.create({ chip: { flexShrink: 1, maxWidth: 170 } });
+const styles = StyleSheet.create({ chip: { maxWidth: '50%', paddingHorizontal: SPACING.md } });

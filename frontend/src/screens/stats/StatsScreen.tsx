@@ -12,7 +12,7 @@ import { PeriodStepper } from '../../components/stats/PeriodStepper';
 import { ReportSkeleton } from '../../components/stats/ReportSkeleton';
 import { StatsReport } from '../../components/stats/StatsReport';
 import { WorkerFilter } from '../../components/stats/WorkerFilter';
-import { Button, combineQueries, QueryContent, Row, Screen, SegmentedControl, Text } from '../../components/ui';
+import { Button, Column, combineQueries, QueryContent, Row, Screen, SegmentedControl, Text } from '../../components/ui';
 import { useCurrentMinute, useToday } from '../../hooks/use-clock';
 import { useShop } from '../../hooks/use-shop';
 import { useShopNavigation } from '../../navigation/routes';
@@ -70,12 +70,14 @@ export function StatsScreen(): ReactNode {
   // The filters wrap under a long title, which the title bar of `Screen` does not allow.
   const toolbar = (
     <>
-      <Row justify="space-between" wraps style={styles.header}>
+      <Row gap="md" wraps style={styles.header}>
         <Text variant="title" role="heading" maxFontSizeMultiplier={1.5}>
           {t('common.tabs.Stats')}
         </Text>
         <Row style={styles.filters}>
-          <PeriodStepper period={period} onSelectDate={selectDate} />
+          <Column isFlexible>
+            <PeriodStepper period={period} onSelectDate={selectDate} />
+          </Column>
           <WorkerFilter workerId={workerId} onSelect={setWorkerId} />
         </Row>
       </Row>
@@ -106,7 +108,8 @@ export function StatsScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: MIN_TOUCH_SIZE, marginTop: SPACING.xs, alignContent: 'center' },
-  filters: { flexShrink: 1 },
+  header: { minHeight: MIN_TOUCH_SIZE, marginTop: SPACING.xs, alignContent: 'center', rowGap: SPACING.xs },
+  // A fixed basis keeps the arrows in place while the period's label changes length.
+  filters: { flexGrow: 1, flexShrink: 1, flexBasis: 272 },
   link: { flexGrow: 1, minHeight: MIN_TOUCH_SIZE },
 });
