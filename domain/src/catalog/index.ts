@@ -1,3 +1,4 @@
 export * from './catalog';
+export * from './catalog-search';
 export * from './operations';
 export * from './suggested-menu';

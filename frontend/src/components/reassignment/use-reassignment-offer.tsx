@@ -4,18 +4,18 @@ import { hideToast, openSheet, showToast } from '../ui';
 import { ReassignmentSheet } from './ReassignmentSheet';
 
 /**
- * Returns a function to call once `change` is saved. It confirms the save with `savedMessage`, and opens the plan when
+ * Returns a function to call once the server has answered for `change`. It shows `message`, and opens the plan when
  * appointments are affected. It keeps working after the caller unmounts.
  */
-export function useReassignmentOffer(): (change: AvailabilityChange, savedMessage: string) => void {
+export function useReassignmentOffer(): (change: AvailabilityChange, message: string) => void {
   const loadReassignment = useReassignmentLoader();
 
-  return (change, savedMessage) => {
+  return (change, message) => {
     function openPlan(): void {
       hideToast();
       openSheet(<ReassignmentSheet change={change} />);
     }
-    showToast({ message: savedMessage });
+    showToast({ message: message });
     // After a failed read the sheet shows the error with Retry, so affected appointments are never passed over.
     loadReassignment(change).then(({ affectedCount }) => {
       if (affectedCount > 0) openPlan();

@@ -27,6 +27,7 @@ export const catalog: Translation<typeof source> = {
   },
   unavailable: 'غير متاح',
   unassigned: 'لا يقدمها أحد',
+  addToCategory: 'إضافة إلى {{name}}',
   toggleAvailability: '{{name}} متاح',
   form: {
     name: 'الاسم',

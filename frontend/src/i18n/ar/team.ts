@@ -34,7 +34,6 @@ export const team: Translation<typeof source> = {
     commission: 'العمولة',
     serviceCommission: 'على الخدمات',
     productCommission: 'على المنتجات',
-    invalid: 'راجع الحقول المحددة',
     saved: 'تم حفظ بيانات {{name}}',
   },
   absences: {

@@ -24,6 +24,7 @@ export const catalog = {
   },
   unavailable: 'Unavailable',
   unassigned: 'Nobody offers it',
+  addToCategory: 'Add to {{name}}',
   toggleAvailability: '{{name}} is available',
   form: {
     name: 'Name',

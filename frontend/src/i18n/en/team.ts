@@ -31,7 +31,6 @@ export const team = {
     commission: 'Commission',
     serviceCommission: 'On services',
     productCommission: 'On products',
-    invalid: 'Check the marked fields',
     saved: '{{name}} is saved',
   },
   absences: {

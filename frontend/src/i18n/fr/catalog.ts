@@ -27,6 +27,7 @@ export const catalog: Translation<typeof source> = {
   },
   unavailable: 'Indisponible',
   unassigned: 'Personne ne la propose',
+  addToCategory: 'Ajouter à {{name}}',
   toggleAvailability: '{{name}} est disponible',
   form: {
     name: 'Nom',

@@ -34,7 +34,6 @@ export const team: Translation<typeof source> = {
     commission: 'Commission',
     serviceCommission: 'Prestations',
     productCommission: 'Produits',
-    invalid: 'Vérifiez les champs signalés',
     saved: 'Fiche de {{name}} enregistrée',
   },
   absences: {

@@ -1,11 +1,64 @@
+import type { Absence, Worker } from '@chairday/domain';
 import type { ReactNode } from 'react';
-import { ListSkeleton, Screen } from '../../components/ui';
+import { useTranslation } from 'react-i18next';
+import { useUpcomingAbsencesQuery } from '../../api/absences';
+import { useWorkersQuery } from '../../api/workers';
+import { WorkerRow } from '../../components/team/WorkerRow';
+import { EmptyState, IconButton, ListCard, QueryContent, Screen } from '../../components/ui';
+import { useShopNavigation } from '../../navigation/routes';
 
-// PLACEHOLDER
-export function TeamScreen(): ReactNode {
+function WorkerList({ workers, absences }: { workers: Worker[]; absences: Absence[] }): ReactNode {
+  const navigation = useShopNavigation();
+  if (workers.length === 0) return null;
   return (
-    <Screen title="Team">
-      <ListSkeleton />
+    <ListCard>
+      {workers.map((worker) => (
+        <WorkerRow
+          key={worker.id}
+          worker={worker}
+          absences={absences.filter((absence) => absence.worker_id === worker.id)}
+          onPress={() => navigation.navigate('WorkerEdit', { workerId: worker.id })}
+        />
+      ))}
+    </ListCard>
+  );
+}
+
+export function TeamScreen(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useShopNavigation();
+  const workersQuery = useWorkersQuery();
+  // The list is readable without absences, which the offline copy does not hold.
+  const { data: absences = [], refetch: refetchAbsences } = useUpcomingAbsencesQuery();
+  const addAction = {
+    label: t('team.addWorker'),
+    requiresConnection: true,
+    onPress: () => navigation.navigate('WorkerEdit', { workerId: null }),
+  };
+
+  return (
+    <Screen
+      title={t('team.title')}
+      actions={<IconButton icon="add" variant="primary" {...addAction} />}
+      onRefresh={() => Promise.all([workersQuery.refetch(), refetchAbsences()])}
+    >
+      <QueryContent query={workersQuery}>
+        {(workers) =>
+          workers.length === 0 ? (
+            <EmptyState
+              illustration="chair"
+              title={t('team.empty.title')}
+              message={t('team.empty.message')}
+              action={addAction}
+            />
+          ) : (
+            <>
+              <WorkerList workers={workers.filter((worker) => worker.active)} absences={absences} />
+              <WorkerList workers={workers.filter((worker) => !worker.active)} absences={[]} />
+            </>
+          )
+        }
+      </QueryContent>
     </Screen>
   );
 }

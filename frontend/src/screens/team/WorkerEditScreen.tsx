@@ -1,11 +1,27 @@
 import type { ReactNode } from 'react';
-import { ListSkeleton, Screen } from '../../components/ui';
+import { useTranslation } from 'react-i18next';
+import { useServicesQuery } from '../../api/catalog';
+import { useWorkersQuery } from '../../api/workers';
+import { WorkerForm } from '../../components/team/WorkerForm';
+import { combineQueries, EmptyState, QueryContent, Screen } from '../../components/ui';
+import type { ShopScreenProps } from '../../navigation/routes';
 
-// PLACEHOLDER
-export function WorkerEditScreen(): ReactNode {
-  return (
-    <Screen title="WorkerEdit">
-      <ListSkeleton />
-    </Screen>
-  );
+export function WorkerEditScreen({ route }: ShopScreenProps<'WorkerEdit'>): ReactNode {
+  const { t } = useTranslation();
+  const { workerId } = route.params;
+  const query = combineQueries({ workers: useWorkersQuery(), services: useServicesQuery() });
+  const worker = query.data?.workers.find(({ id }) => id === workerId);
+  const title = t(workerId === null ? 'team.form.newTitle' : 'team.form.editTitle');
+
+  if (query.data === undefined || (workerId !== null && worker === undefined)) {
+    return (
+      <Screen title={title}>
+        <QueryContent query={query}>
+          {() => <EmptyState illustration="search" title={t('common.refusals.not_found')} />}
+        </QueryContent>
+      </Screen>
+    );
+  }
+  const services = query.data.services.filter((service) => !service.archived);
+  return <WorkerForm key={workerId} title={title} worker={worker} services={services} />;
 }
