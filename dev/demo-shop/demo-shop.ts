@@ -19,6 +19,7 @@ import { seedDay, seedSeries } from './seed-bookings';
 import { seedPayments } from './seed-payments';
 import { seedCatalog, seedCustomers, seedTeam } from './seed-setup';
 import { seedShop, type DemoAccounts } from './seed-shop';
+import { seedStories } from './seed-stories';
 
 export interface DemoShopOptions {
   environment: LocalEnvironment;
@@ -56,6 +57,7 @@ async function seedDemoShop(options: DemoShopOptions, liveProject: TestProject, 
   await seedCatalog(context);
   await seedTeam(context);
   await seedCustomers(context, customers);
+  await seedStories(context);
   await seedSeries(context);
   for (const bookings of planBookings({ ...context, random }, customers)) {
     await seedDay(context, bookings);
