@@ -33,7 +33,7 @@ function ignorePackagesExcept(packagePrefixes) {
 const baseProject = {
   rootDir: __dirname,
   roots: ['domain', 'backend', 'frontend', 'dev'].map((workspace) => `<rootDir>/${workspace}`),
-  modulePathIgnorePatterns: ['<rootDir>/(backend|frontend)/dist/'],
+  modulePathIgnorePatterns: ['<rootDir>/(backend|frontend|dev)/dist/'],
   cacheDirectory: '<rootDir>/.cache/jest',
 };
 

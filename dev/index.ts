@@ -6,7 +6,7 @@ import { Platform } from 'react-native';
 import { createDevelopmentServices } from './create-services';
 import { createEmulatorClient } from './emulator-client';
 import { DEVELOPMENT_ENVIRONMENT, TEST_ENVIRONMENT } from './environments';
-import { setUpBrowserPreview } from './preview/browser-preview';
+import { DirectionRoot, setUpBrowserPreview } from './preview/browser-preview';
 
 const isBrowser = Platform.OS === 'web';
 if (isBrowser) setUpBrowserPreview();
@@ -18,4 +18,4 @@ const firebase = createEmulatorClient({
   persistence: isBrowser ? browserLocalPersistence : getReactNativePersistence(AsyncStorage),
 });
 
-startApp(createDevelopmentServices(firebase));
+startApp(createDevelopmentServices(firebase), isBrowser ? DirectionRoot : undefined);

@@ -16,8 +16,8 @@ const LAUNCH_TIMEOUT_MS = 60_000;
 const NETWORK_ERROR_PATTERN =
   /^Failed to load resource|Could not reach Cloud Firestore|WebChannelConnection|RestConnection/;
 
-/** React Native for Web drops `direction` from `StyleSheet.create`, and honours it inline. A phone honours both. */
-const PREVIEW_LIMIT_PATTERN = /^Invalid style property of "direction"/;
+/** Phone features that React Native for Web lacks and logs an error about. */
+const PREVIEW_LIMIT_PATTERN = /^(Invalid style property of "direction"|BackHandler is not supported)/;
 
 type Role = Parameters<Page['getByRole']>[0];
 

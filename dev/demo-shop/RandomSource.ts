@@ -3,7 +3,7 @@ const MULTIPLIER = 48_271;
 
 /** A seeded generator (MINSTD), so that every developer gets the same demo shop. */
 export class RandomSource {
-  private state = 20_260_112;
+  constructor(private state = 20_260_112) {}
 
   /** From 0 to `limit`, exclusive. */
   drawInteger(limit: number): number {

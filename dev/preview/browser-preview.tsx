@@ -2,18 +2,19 @@ import type { Language } from '@chairday/domain';
 import { usePreferencesStore } from '@chairday/frontend/src/stores/preferences';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppRegistry, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 declare global {
   /** Lets the screenshots show one state in each language. */
   var changePreviewLanguage: (language: Language) => void;
 }
 
-// A phone outlines no text field, and draws no scroll bar at rest.
-const PHONE_STYLES = 'input, textarea { outline: none } * { scrollbar-width: none }';
+// A phone outlines no text field, draws no scroll bar at rest, and never scrolls the layers around a sheet.
+const PHONE_STYLES =
+  'input, textarea { outline: none } * { scrollbar-width: none } div:has([role=dialog]) { overflow: clip !important }';
 
 /** React Native for Web takes the layout direction from a `dir` attribute, and ignores the `direction` style. */
-function DirectionRoot({ children }: { children?: ReactNode }): ReactNode {
+export function DirectionRoot({ children }: { children?: ReactNode }): ReactNode {
   const { i18n } = useTranslation();
   const webProps = { dir: i18n.language === 'ar' ? 'rtl' : 'ltr', lang: i18n.language };
   return (
@@ -24,7 +25,6 @@ function DirectionRoot({ children }: { children?: ReactNode }): ReactNode {
 }
 
 export function setUpBrowserPreview(): void {
-  AppRegistry.setWrapperComponentProvider(() => DirectionRoot);
   document.head.append(Object.assign(document.createElement('style'), { textContent: PHONE_STYLES }));
   globalThis.changePreviewLanguage = (language) => usePreferencesStore.setState({ language });
 }

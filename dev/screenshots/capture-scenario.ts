@@ -56,6 +56,8 @@ async function captureVariants(app: AppPage, scenario: Scenario, name: string): 
     await app.network.waitForIdle();
     await savePicture(app.page, `${name}.${variant}`);
     await app.page.emulateMedia({ colorScheme: 'light' });
+    // The preview misses a colour scheme change that arrives during another render.
+    if (variant === 'dark') await app.network.waitForIdle();
     await app.page.setViewportSize(PHONE_VIEWPORT);
     await app.changeLanguage('en');
   }

@@ -19,8 +19,9 @@ interface EmulatorOptions {
   onCrash: (error: Error) => void;
 }
 
+/** Not under `.cache`: the emulator ignores changes below a directory whose name starts with a dot. */
 export function getFunctionsDirectory(environment: LocalEnvironment): string {
-  return path.join(CACHE_DIRECTORY, environment.name, 'functions');
+  return path.join(ROOT_DIRECTORY, 'dev/dist', environment.name);
 }
 
 function writeDotenvFile(filePath: string, values: Record<string, string>): void {
@@ -59,7 +60,8 @@ export function startEmulators(options: EmulatorOptions): ChildServer {
   const { environment } = options;
   const functionsDirectory = getFunctionsDirectory(environment);
   const { parameters, secrets } = getFunctionSettings(environment, options.publicHost);
-  mkdirSync(functionsDirectory, { recursive: true });
+  const logDirectory = path.join(CACHE_DIRECTORY, environment.name);
+  for (const directory of [functionsDirectory, logDirectory]) mkdirSync(directory, { recursive: true });
   writeDotenvFile(path.join(functionsDirectory, '.env.local'), parameters);
   writeDotenvFile(path.join(functionsDirectory, '.secret.local'), secrets);
 
@@ -73,8 +75,7 @@ export function startEmulators(options: EmulatorOptions): ChildServer {
       ...['--config', writeEmulatorConfig(options)],
       ...getDataArguments(options.dataDirectory),
     ],
-    // The CLI writes its debug logs here.
-    workingDirectory: path.dirname(functionsDirectory),
+    workingDirectory: logDirectory,
     environmentVariables: {
       METADATA_SERVER_DETECTION: 'none',
       NO_UPDATE_NOTIFIER: '1',

@@ -1,9 +1,15 @@
 import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
+import { Fragment, type ComponentType, type PropsWithChildren } from 'react';
 import { App } from './App';
 import type { AppServices } from './services/app-services';
 
-export function startApp(services: AppServices): void {
+/** `RootView` wraps the whole app. */
+export function startApp(services: AppServices, RootView: ComponentType<PropsWithChildren> = Fragment): void {
   void preventAutoHideAsync();
-  registerRootComponent(() => <App services={services} />);
+  registerRootComponent(() => (
+    <RootView>
+      <App services={services} />
+    </RootView>
+  ));
 }
