@@ -12,10 +12,19 @@ type ShowUndoToast = (message: string, result: AppointmentChangeResult, otherAct
 export function useUndoToast(): ShowUndoToast {
   const { t } = useTranslation();
   const undoChange = useUndoChangeMutation();
+
+  function undo(change_id: string): void {
+    // The promise settles after the caller has unmounted too. The query client reports a failure.
+    undoChange.mutateAsync({ change_id }).then(
+      () => showToast({ message: t('booking.undone') }),
+      () => undefined,
+    );
+  }
+
   return (message, { change_id }, otherActions = []) =>
     showToast({
       message,
       durationMs: UNDO_WINDOW_MS - NETWORK_MARGIN_MS,
-      actions: [...otherActions, { label: t('common.actions.undo'), onPress: () => undoChange.mutate({ change_id }) }],
+      actions: [...otherActions, { label: t('common.actions.undo'), onPress: () => undo(change_id) }],
     });
 }

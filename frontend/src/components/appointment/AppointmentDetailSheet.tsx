@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useAppointmentQuery } from '../../api/appointments';
 import { useCustomerQuery } from '../../api/customers';
 import { useFormatter } from '../../hooks/use-formatter';
-import { joinParts } from '../booking/use-appointment-text';
+import { joinDetails } from '../../i18n/join-details';
 import { FailedMessageNotice } from '../notifications/FailedMessageNotice';
 import { Avatar, OfflineBanner, QueryContent, Sheet } from '../ui';
 import { AppointmentFacts } from './AppointmentFacts';
@@ -22,7 +22,7 @@ export function AppointmentDetailSheet({ appointmentId }: { appointmentId: strin
 
   const name = appointment && (appointment.customer_name ?? t('common.walkIn'));
   const visitCount = customer?.summary.visit_count;
-  const subtitle = joinParts(
+  const subtitle = joinDetails(
     appointment?.customer_phone && formatPhone(appointment.customer_phone),
     visitCount !== undefined &&
       (visitCount === 0 ? t('booking.customer.noVisits') : t('booking.detail.visits', { count: visitCount })),

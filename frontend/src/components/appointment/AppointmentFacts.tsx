@@ -3,7 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '../../hooks/use-clock';
 import { useFormatter } from '../../hooks/use-formatter';
-import { joinParts, useAppointmentText } from '../booking/use-appointment-text';
+import { joinDetails } from '../../i18n/join-details';
+import { useBookingText } from '../booking/use-booking-text';
 import { AppointmentHistoryRow } from '../notifications/AppointmentHistoryRow';
 import { ListCard, ListRow, Text } from '../ui';
 import { CustomerProfileRow } from './CustomerProfileRow';
@@ -19,7 +20,7 @@ interface AppointmentFactsProps {
 export function AppointmentFacts({ appointment, onSelectOccurrence }: AppointmentFactsProps): ReactNode {
   const { t } = useTranslation();
   const { formatDay, formatDuration, formatList, formatMoney, formatTimeRange } = useFormatter();
-  const { formatServices, getWorkerName } = useAppointmentText();
+  const { formatServices, getWorkerName } = useBookingText();
   const today = useToday();
   const { date, start, end, status, source, notes, series_id, customer_id } = appointment;
   const workerName = getWorkerName(appointment.worker_id);
@@ -29,7 +30,7 @@ export function AppointmentFacts({ appointment, onSelectOccurrence }: Appointmen
       <ListRow
         icon="time-outline"
         title={formatList([formatDay(date, today), formatTimeRange(appointment)])}
-        subtitle={joinParts(
+        subtitle={joinDetails(
           workerName && t('booking.detail.withWorker', { name: workerName }),
           source !== 'admin' && t('booking.detail.bookedOnline'),
         )}

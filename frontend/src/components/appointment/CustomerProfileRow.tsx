@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCustomerQuery } from '../../api/customers';
+import { joinDetails } from '../../i18n/join-details';
 import { useShopNavigation } from '../../navigation/routes';
-import { joinParts } from '../booking/use-appointment-text';
 import { closeAllSheets, ListRow } from '../ui';
 
 export function CustomerProfileRow({ customerId }: { customerId: string }): ReactNode {
@@ -10,7 +10,10 @@ export function CustomerProfileRow({ customerId }: { customerId: string }): Reac
   const navigation = useShopNavigation();
   const { data: customer } = useCustomerQuery(customerId);
   const noShowCount = customer?.summary.no_show_count ?? 0;
-  const highlights = joinParts(noShowCount > 0 && t('booking.detail.noShows', { count: noShowCount }), customer?.notes);
+  const highlights = joinDetails(
+    noShowCount > 0 && t('booking.detail.noShows', { count: noShowCount }),
+    customer?.notes,
+  );
   return (
     <ListRow
       icon="person-outline"

@@ -3,7 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSeriesQuery } from '../../api/series';
 import { useFormatter } from '../../hooks/use-formatter';
-import { joinParts, useAppointmentText } from '../booking/use-appointment-text';
+import { joinDetails } from '../../i18n/join-details';
+import { useBookingText } from '../booking/use-booking-text';
 import { ListCard, ListRow, openSheet, QueryContent, Sheet, useCloseSheet } from '../ui';
 import { StatusBadge } from './StatusBadge';
 
@@ -14,7 +15,7 @@ interface SeriesProps {
 
 function SeriesSheet({ seriesId, onSelectOccurrence }: SeriesProps): ReactNode {
   const { t } = useTranslation();
-  const { formatInterval, formatStart, getWorkerName } = useAppointmentText();
+  const { formatInterval, formatStart, getWorkerName } = useBookingText();
   const close = useCloseSheet();
   const seriesQuery = useSeriesQuery(seriesId);
   return (
@@ -47,12 +48,12 @@ function SeriesSheet({ seriesId, onSelectOccurrence }: SeriesProps): ReactNode {
 export function SeriesRow({ appointment, ...props }: SeriesProps & { appointment: Appointment }): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
-  const { formatInterval } = useAppointmentText();
+  const { formatInterval } = useBookingText();
   const { data: series } = useSeriesQuery(props.seriesId);
   const occurrences = series?.occurrences ?? [];
   const position = occurrences.findIndex(({ id }) => id === appointment.id) + 1;
   const next = occurrences.slice(position).find(({ status }) => isActiveStatus(status));
-  const subtitle = joinParts(
+  const subtitle = joinDetails(
     t('booking.series.position', { position, total: occurrences.length }),
     next && t('booking.series.next', { date: formatDate(next.date, 'short') }),
   );

@@ -1,22 +1,23 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../hooks/use-formatter';
+import { joinDetails } from '../../i18n/join-details';
 import { Chip, ChipBar, openSheet } from '../ui';
 import { NoteSheet } from './NoteSheet';
 import { RecurrenceSheet } from './RecurrenceSheet';
-import { joinParts, useAppointmentText } from './use-appointment-text';
+import { useBookingText } from './use-booking-text';
 import type { BookingForm } from './use-booking-form';
 
 /** The chips for the recurrence, which only a new appointment has, and the note. */
 export function BookingExtras({ form: { draft, criteria, editDraft } }: { form: BookingForm }): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
-  const { formatInterval } = useAppointmentText();
+  const { formatInterval } = useBookingText();
 
   function getRecurrenceLabel(): string {
     if (draft.recurrence === null) return t('booking.repeat.none');
     const { interval_weeks, count, until } = draft.recurrence;
-    return joinParts(
+    return joinDetails(
       formatInterval(interval_weeks),
       count !== null && t('booking.repeat.times', { count }),
       until !== null && t('booking.repeat.untilDate', { date: formatDate(until, 'short') }),

@@ -7,7 +7,7 @@ import { Button, Column } from '../ui';
 import { BookingExtras } from './BookingExtras';
 import { SaveErrorNotice } from './SaveErrorNotice';
 import { StartNotice } from './StartNotice';
-import { useAppointmentText } from './use-appointment-text';
+import { useBookingText } from './use-booking-text';
 import type { BookingForm } from './use-booking-form';
 import type { BookingMode } from './use-submit-booking';
 
@@ -22,7 +22,7 @@ interface BookingFooterProps {
 export function BookingFooter({ form, mode, isSaving, error, onSubmit }: BookingFooterProps): ReactNode {
   const { t } = useTranslation();
   const { formatMoney, formatTimeRange } = useFormatter();
-  const { formatShortDay } = useAppointmentText();
+  const { formatShortDay } = useBookingText();
   const { timezone } = useShop();
   const { services, edited } = form.criteria;
   const isUnmoved = form.assignment?.start === edited?.start && form.assignment?.workerId === edited?.worker_id;

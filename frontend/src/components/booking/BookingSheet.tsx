@@ -31,29 +31,41 @@ export function BookingSheet({ form: baseForm, mode, subtitle, isLoadingCustomer
     },
   };
   const { customer } = form.draft;
-  const showsForm = customer !== null && canBook(form.optionsQuery.data);
+  const isBookable = canBook(form.optionsQuery.data);
+  const title = t(`booking.title.${mode}`);
 
   function finishCustomerStep(selected: BookingCustomer): void {
     Keyboard.dismiss();
     form.setDraft((latest) => selectCustomer(latest, selected));
   }
 
+  if (isBookable && customer === null && !isLoadingCustomer) {
+    return (
+      <Sheet title={title} isTall isScrollable={false}>
+        <CustomerPicker onSelect={finishCustomerStep} />
+      </Sheet>
+    );
+  }
   return (
     <Sheet
-      title={t(`booking.title.${mode}`)}
+      title={title}
       subtitle={subtitle}
       isTall
       hasUnsavedChanges={mode !== 'reschedule' && (form.isDirty || customer?.kind === 'guest')}
       footer={
-        showsForm && <BookingFooter form={form} mode={mode} isSaving={isSaving} error={error} onSubmit={submit} />
+        isBookable &&
+        customer && <BookingFooter form={form} mode={mode} isSaving={isSaving} error={error} onSubmit={submit} />
       }
     >
       <OfflineBanner />
       <BookingOptionsContent query={form.optionsQuery}>
-        {(options) => {
-          if (customer !== null) return <BookingFields form={form} mode={mode} options={options} customer={customer} />;
-          return isLoadingCustomer ? <BookingSkeleton /> : <CustomerPicker onSelect={finishCustomerStep} />;
-        }}
+        {(options) =>
+          customer ? (
+            <BookingFields form={form} mode={mode} options={options} customer={customer} />
+          ) : (
+            <BookingSkeleton />
+          )
+        }
       </BookingOptionsContent>
     </Sheet>
   );

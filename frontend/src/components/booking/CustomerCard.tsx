@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../hooks/use-formatter';
+import { joinDetails } from '../../i18n/join-details';
 import { Avatar, ListCard, ListRow, openSheet, TextButton } from '../ui';
 import { getCustomerSummary, type BookingCustomer } from './booking-draft';
 import { CustomerPickerSheet } from './CustomerPicker';
-import { joinParts, useAppointmentText } from './use-appointment-text';
+import { useBookingText } from './use-booking-text';
 
 interface CustomerCardProps {
   customer: BookingCustomer;
@@ -15,7 +16,7 @@ interface CustomerCardProps {
 export function CustomerCard({ customer, isPrefilled, onChange }: CustomerCardProps): ReactNode {
   const { t } = useTranslation();
   const { formatPhone } = useFormatter();
-  const { formatLastVisit } = useAppointmentText();
+  const { formatLastVisit } = useBookingText();
   const openPicker = (): void => openSheet(<CustomerPickerSheet onSelect={onChange} />);
 
   if (customer.kind === 'none') {
@@ -32,7 +33,7 @@ export function CustomerCard({ customer, isPrefilled, onChange }: CustomerCardPr
   }
 
   const summary = getCustomerSummary(customer);
-  const subtitle = joinParts(
+  const subtitle = joinDetails(
     summary ? formatLastVisit(summary) : customer.phone !== null && formatPhone(customer.phone),
     customer.kind === 'guest' && t('booking.guest.title'),
     isPrefilled && t('booking.customer.prefilled'),

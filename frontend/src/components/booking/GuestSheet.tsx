@@ -6,10 +6,10 @@ import * as z from 'zod';
 import { useCustomerSearchQuery } from '../../api/customer-search';
 import { useShop } from '../../hooks/use-shop';
 import { useZodForm } from '../../hooks/use-zod-form';
+import { CustomerRow } from '../customers/CustomerRow';
 import { FormTextField } from '../form/FormTextField';
 import { Button, ListCard, Section, Sheet, useCloseSheet } from '../ui';
 import { toBookingCustomer, type BookingCustomer } from './booking-draft';
-import { CustomerOptionRow } from './CustomerOptionRow';
 
 interface GuestSheetProps {
   /** What was typed in the search field. It starts the name, or the phone when it has no letter. */
@@ -25,7 +25,8 @@ function PhoneMatches({ phone, onSelect }: { phone: string; onSelect: GuestSheet
     <Section title={t('booking.guest.samePhone')}>
       <ListCard>
         {matches.map((customer) => (
-          <CustomerOptionRow
+          <CustomerRow
+            trailing={null}
             key={customer.id}
             customer={customer}
             onPress={() => onSelect(toBookingCustomer(customer))}

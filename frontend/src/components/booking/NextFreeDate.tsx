@@ -5,7 +5,7 @@ import { useAvailabilityQuery } from '../../api/availability';
 import { useShop } from '../../hooks/use-shop';
 import { RADIUS } from '../../theme';
 import { Button, Skeleton, SkeletonBlock, Text } from '../ui';
-import { useAppointmentText } from './use-appointment-text';
+import { useBookingText } from './use-booking-text';
 import { listSlots, useAssignmentQuery, type SlotCriteria } from './use-assignment-query';
 
 /** The search reads these numbers of days one after another, eight weeks in all, and stops at the first free slot. */
@@ -24,7 +24,7 @@ interface NextFreeDateProps {
 export function NextFreeDate(props: NextFreeDateProps): ReactNode {
   const { criteria, firstDate, searchIndex = 0, selectsAutomatically, onSelect } = props;
   const { t } = useTranslation();
-  const { formatStart } = useAppointmentText();
+  const { formatStart } = useBookingText();
   const { timezone } = useShop();
   const dayCount = SEARCH_DAY_COUNTS[searchIndex] ?? 1;
   const query = useAssignmentQuery(criteria, useAvailabilityQuery(firstDate, addDays(firstDate, dayCount - 1)));

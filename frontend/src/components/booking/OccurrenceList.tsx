@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge, ListCard, ListRow } from '../ui';
 import { describeViolations } from './ask-to-override';
-import { useAppointmentText } from './use-appointment-text';
+import { useBookingText } from './use-booking-text';
 
 export function OccurrenceList({ occurrences }: { occurrences: readonly OccurrencePreview[] }): ReactNode {
   const { t } = useTranslation();
-  const { formatStart } = useAppointmentText();
+  const { formatStart } = useBookingText();
   return (
     <ListCard>
       {occurrences.map(({ start, violation }) =>

@@ -14,7 +14,7 @@ import { useZodForm } from '../../hooks/use-zod-form';
 import { CalendarSheet } from '../calendar/CalendarSheet';
 import { FormTextField } from '../form/FormTextField';
 import { Button, Chip, openSheet, Row, Section, SegmentedControl, SelectField, Sheet, useCloseSheet } from '../ui';
-import { useAppointmentText } from './use-appointment-text';
+import { useBookingText } from './use-booking-text';
 
 const DEFAULT_COUNT = 4;
 const INTERVALS = Array.from({ length: MAX_INTERVAL_WEEKS }, (_, index) => index + 1);
@@ -30,7 +30,7 @@ interface RecurrenceSheetProps {
 export function RecurrenceSheet({ date, recurrence, onChange }: RecurrenceSheetProps): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
-  const { formatInterval } = useAppointmentText();
+  const { formatInterval } = useBookingText();
   const close = useCloseSheet();
   const [intervalWeeks, setIntervalWeeks] = useState(recurrence?.interval_weeks ?? 1);
   const [until, setUntil] = useState(recurrence?.until ?? null);

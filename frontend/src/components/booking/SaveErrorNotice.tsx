@@ -1,20 +1,21 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getErrorMessage } from '../../i18n/error-messages';
+import { joinDetails } from '../../i18n/join-details';
 import { Notice } from '../ui';
 import { getCurrentAppointment } from './refusal-details';
-import { joinParts, useAppointmentText } from './use-appointment-text';
+import { useBookingText } from './use-booking-text';
 
 const NOTE_PREVIEW_LENGTH = 120;
 
 /** Why a save was refused. For an outdated copy it adds the appointment's current values. */
 export function SaveErrorNotice({ error }: { error: Error }): ReactNode {
   const { t } = useTranslation();
-  const text = useAppointmentText();
+  const text = useBookingText();
   const current = getCurrentAppointment(error);
   if (current === undefined) return <Notice message={getErrorMessage(error)} />;
 
-  const values = joinParts(
+  const values = joinDetails(
     text.getCustomerName(current),
     text.formatStart(current.start),
     text.getWorkerName(current.worker_id),

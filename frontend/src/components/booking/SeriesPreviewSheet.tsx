@@ -3,9 +3,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSeriesAvailabilityQuery } from '../../api/availability';
 import { useShop } from '../../hooks/use-shop';
+import { joinDetails } from '../../i18n/join-details';
 import { Button, ListSkeleton, QueryContent, Sheet, useCloseSheet } from '../ui';
 import { OccurrenceList } from './OccurrenceList';
-import { joinParts, useAppointmentText } from './use-appointment-text';
+import { useBookingText } from './use-booking-text';
 import { useAssignmentQuery, type SlotCriteria } from './use-assignment-query';
 
 interface SeriesPreviewSheetProps {
@@ -25,7 +26,7 @@ export function SeriesPreviewSheet({
   onConfirm,
 }: SeriesPreviewSheetProps): ReactNode {
   const { t } = useTranslation();
-  const { formatInterval, getWorkerName } = useAppointmentText();
+  const { formatInterval, getWorkerName } = useBookingText();
   const { timezone } = useShop();
   const close = useCloseSheet();
   const dates = starts.map((start) => toDate(start, timezone));
@@ -41,7 +42,7 @@ export function SeriesPreviewSheet({
   return (
     <Sheet
       title={t('booking.series.preview')}
-      subtitle={joinParts(
+      subtitle={joinDetails(
         formatInterval(intervalWeeks),
         t('booking.detail.withWorker', { name: getWorkerName(criteria.workerId) }),
       )}

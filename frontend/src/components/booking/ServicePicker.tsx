@@ -2,6 +2,7 @@ import { LIMITS, type BookedService } from '@chairday/domain';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../hooks/use-formatter';
+import { joinDetails } from '../../i18n/join-details';
 import {
   Button,
   CheckRow,
@@ -15,7 +16,6 @@ import {
   TextButton,
   useCloseSheet,
 } from '../ui';
-import { joinParts } from './use-appointment-text';
 
 const WRAPPED_CHIP_COUNT = 8;
 
@@ -52,7 +52,7 @@ function AllServicesSheet({ services, selectedIds: initialIds, onChange }: Servi
           <CheckRow
             key={service_id}
             title={name}
-            subtitle={joinParts(formatDuration(duration_min), formatMoney(price_minor))}
+            subtitle={joinDetails(formatDuration(duration_min), formatMoney(price_minor))}
             value={selectedIds.includes(service_id)}
             isDisabled={!canToggle(selectedIds, service_id)}
             onChange={() => toggleService(service_id)}

@@ -8,7 +8,7 @@ import { BookingOptionsContent } from './BookingOptionsContent';
 import { CustomerCard } from './CustomerCard';
 import { SaveErrorNotice } from './SaveErrorNotice';
 import { ServicePicker } from './ServicePicker';
-import { useAppointmentText } from './use-appointment-text';
+import { useBookingText } from './use-booking-text';
 import { canBook } from './use-booking-options';
 import { useWalkIn } from './use-walk-in';
 import { WalkInWorkers } from './WalkInWorkers';
@@ -16,9 +16,10 @@ import { WalkInWorkers } from './WalkInWorkers';
 export function WalkInSheet(): ReactNode {
   const { t } = useTranslation();
   const { formatMoney, formatTime } = useFormatter();
-  const { getWorkerName } = useAppointmentText();
+  const { getWorkerName } = useBookingText();
   const { draft, setDraft, now, services, optionsQuery, assignmentsQuery, assignment, isSaving, error, submit } =
     useWalkIn();
+  const selectedIds = services.map((service) => service.service_id);
 
   function getSubmitLabel(): string {
     if (services.length === 0) return t('booking.submit.needsService');
@@ -57,7 +58,7 @@ export function WalkInSheet(): ReactNode {
             <ServicePicker
               wraps
               services={options.services}
-              selectedIds={services.map((service) => service.service_id)}
+              selectedIds={selectedIds}
               onChange={(serviceIds) => setDraft((latest) => selectServices(latest, serviceIds))}
             />
             <Section title={t('booking.worker.title')}>
@@ -65,6 +66,7 @@ export function WalkInSheet(): ReactNode {
                 {(assignments) => (
                   <WalkInWorkers
                     workers={options.workers}
+                    serviceIds={selectedIds}
                     options={assignments}
                     selectedId={assignment?.workerId}
                     now={now}

@@ -1,4 +1,4 @@
-import type { Assignment, Worker } from '@chairday/domain';
+import { hasAllServices, type Assignment, type Worker } from '@chairday/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../hooks/use-formatter';
@@ -7,6 +7,7 @@ import { describeViolations } from './ask-to-override';
 
 interface WalkInWorkersProps {
   workers: Worker[];
+  serviceIds: string[];
   options: Assignment[];
   selectedId: string | undefined;
   now: number;
@@ -14,7 +15,14 @@ interface WalkInWorkersProps {
 }
 
 /** Every worker in display order, with the time from which they can take the walk-in. */
-export function WalkInWorkers({ workers, options, selectedId, now, onSelect }: WalkInWorkersProps): ReactNode {
+export function WalkInWorkers({
+  workers,
+  serviceIds,
+  options,
+  selectedId,
+  now,
+  onSelect,
+}: WalkInWorkersProps): ReactNode {
   const { t } = useTranslation();
   const { formatTime } = useFormatter();
   if (options.length === 0) return <Notice tone="warning" message={t('booking.walkIn.nobody')} />;
@@ -29,7 +37,7 @@ export function WalkInWorkers({ workers, options, selectedId, now, onSelect }: W
 
   return (
     <ListCard>
-      {workers.map(({ id, name, photo_url }) => {
+      {workers.map(({ id, name, photo_url, service_ids }) => {
         const option = options.find(({ workerId }) => workerId === id);
         return (
           <CheckRow
@@ -37,7 +45,9 @@ export function WalkInWorkers({ workers, options, selectedId, now, onSelect }: W
             role="radio"
             leading={<Avatar name={name} photoUrl={photo_url} size={36} />}
             title={name}
-            subtitle={describeOption(option)}
+            subtitle={
+              hasAllServices({ service_ids }, serviceIds) ? describeOption(option) : t('booking.walkIn.notQualified')
+            }
             value={id === selectedId}
             isDisabled={option === undefined}
             onChange={() => onSelect(id)}

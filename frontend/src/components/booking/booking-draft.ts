@@ -82,6 +82,11 @@ export function createEditDraft(appointment: Appointment): BookingDraft {
   });
 }
 
+function keepTime(draft: BookingDraft): BookingDraft {
+  const time = draft.time?.origin === 'listed' ? { ...draft.time, origin: 'kept' as const } : draft.time;
+  return { ...draft, time, isSeekingSlot: false };
+}
+
 /** A returning customer fills in their usual services, worker and next free slot, but replaces no choice. */
 export function selectCustomer(draft: BookingDraft, customer: BookingCustomer): BookingDraft {
   const summary = getCustomerSummary(customer);
@@ -90,18 +95,13 @@ export function selectCustomer(draft: BookingDraft, customer: BookingCustomer): 
     return { ...draft, customer, isPrefilled: false };
   }
   return {
-    ...draft,
+    ...keepTime(draft),
     customer,
     serviceIds: hasOwnServices ? draft.serviceIds : summary.usual_service_ids,
     workerId: draft.workerId ?? (draft.time === null ? summary.usual_worker_id : null),
     isPrefilled: !hasOwnServices,
     isSeekingSlot: draft.time === null,
   };
-}
-
-function keepTime(draft: BookingDraft): BookingDraft {
-  const time = draft.time?.origin === 'listed' ? { ...draft.time, origin: 'kept' as const } : draft.time;
-  return { ...draft, time, isSeekingSlot: false };
 }
 
 export function selectServices(draft: BookingDraft, serviceIds: string[]): BookingDraft {

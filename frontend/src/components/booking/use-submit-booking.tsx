@@ -14,7 +14,7 @@ import { toCustomerChoice } from './booking-draft';
 import { getCurrentAppointment } from './refusal-details';
 import { SeriesPreviewSheet } from './SeriesPreviewSheet';
 import { SkippedSheet } from './SkippedSheet';
-import { useAppointmentText } from './use-appointment-text';
+import { useBookingText } from './use-booking-text';
 import type { BookingForm } from './use-booking-form';
 import { useSaveBooking, type SaveBooking } from './use-save-booking';
 
@@ -22,7 +22,7 @@ export type BookingMode = 'create' | 'edit' | 'reschedule';
 
 function useAnnounceResult(mode: BookingMode): (result: AppointmentChangeResult) => void {
   const { t } = useTranslation();
-  const text = useAppointmentText();
+  const text = useBookingText();
   const showUndoToast = useUndoToast();
 
   return (result) => {

@@ -9,7 +9,7 @@ import { useShop } from '../../hooks/use-shop';
 import { showToast, useCloseSheet, type QueryState } from '../ui';
 import { askToOverride } from './ask-to-override';
 import { createDraft, toCustomerChoice, type BookingDraft } from './booking-draft';
-import { useAppointmentText } from './use-appointment-text';
+import { useBookingText } from './use-booking-text';
 import { useAssignmentQuery } from './use-assignment-query';
 import { listSelectedServices, useBookingOptions, type BookingOptions } from './use-booking-options';
 import { useSaveBooking } from './use-save-booking';
@@ -31,7 +31,7 @@ interface WalkIn {
 export function useWalkIn(): WalkIn {
   const { t } = useTranslation();
   const { formatTime } = useFormatter();
-  const { getWorkerName } = useAppointmentText();
+  const { getWorkerName } = useBookingText();
   const close = useCloseSheet();
   const now = useCurrentMinute();
   const today = toDate(now, useShop().timezone);

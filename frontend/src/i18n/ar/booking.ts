@@ -22,7 +22,7 @@ export const booking: Translation<typeof source> = {
     prefilled: 'مُلئ بالمعتاد',
     noVisits: 'لا زيارات بعد',
     visitedToday: 'آخر زيارة اليوم',
-    visitedDaysAgo_one: 'آخر زيارة قبل يوم',
+    visitedDaysAgo_one: 'آخر زيارة أمس',
     visitedDaysAgo_two: 'آخر زيارة قبل يومين',
     visitedDaysAgo_few: 'آخر زيارة قبل {{count}} أيام',
     visitedDaysAgo_many: 'آخر زيارة قبل {{count}} يومًا',
@@ -173,7 +173,8 @@ export const booking: Translation<typeof source> = {
   walkIn: {
     freeNow: 'متاح الآن',
     freeAt: 'متاح عند {{time}}',
-    unavailable: 'غير متاح لهذا اليوم',
+    unavailable: 'محجوز بالكامل اليوم',
+    notQualified: 'لا يقدّم هذه الخدمة',
     nobody: 'لا أحد يستطيع تقديم هذه الخدمات اليوم. غيّرها أو احجز يومًا آخر.',
     needsWorker: 'اختر عاملًا',
     startNow: 'ابدأ الآن مع {{worker}}',
@@ -235,6 +236,7 @@ export const booking: Translation<typeof source> = {
     cancelled_many: 'تم إلغاء {{count}} موعدًا',
     cancelled_other: 'تم إلغاء {{count}} موعد',
   },
+  undone: 'تم التراجع',
   addPayment: 'تسجيل الدفع',
   override: {
     title: 'اعتماد هذا الوقت رغم ذلك؟',

@@ -19,7 +19,7 @@ export const booking = {
     prefilled: 'usual filled in',
     noVisits: 'No visits yet',
     visitedToday: 'Last visit today',
-    visitedDaysAgo_one: 'Last visit {{count}} day ago',
+    visitedDaysAgo_one: 'Last visit yesterday',
     visitedDaysAgo_other: 'Last visit {{count}} days ago',
     visitedWeeksAgo_one: 'Last visit {{count}} week ago',
     visitedWeeksAgo_other: 'Last visit {{count}} weeks ago',
@@ -137,7 +137,8 @@ export const booking = {
   walkIn: {
     freeNow: 'Free now',
     freeAt: 'Free at {{time}}',
-    unavailable: 'Not available for this today',
+    unavailable: 'Fully booked today',
+    notQualified: 'Does not offer this',
     nobody: 'Nobody can take these services today. Change them, or book another day.',
     needsWorker: 'Choose a worker',
     startNow: 'Start now with {{worker}}',
@@ -181,6 +182,7 @@ export const booking = {
     cancelled_one: '{{count}} appointment cancelled',
     cancelled_other: '{{count}} appointments cancelled',
   },
+  undone: 'Undone',
   addPayment: 'Add payment',
   override: {
     title: 'Use this time anyway?',

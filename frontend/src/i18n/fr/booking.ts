@@ -22,7 +22,7 @@ export const booking: Translation<typeof source> = {
     prefilled: 'habitudes reprises',
     noVisits: 'Aucune visite',
     visitedToday: 'Visite aujourd’hui',
-    visitedDaysAgo_one: 'Visite il y a {{count}} jour',
+    visitedDaysAgo_one: 'Visite hier',
     visitedDaysAgo_other: 'Visite il y a {{count}} jours',
     visitedWeeksAgo_one: 'Visite il y a {{count}} semaine',
     visitedWeeksAgo_other: 'Visite il y a {{count}} semaines',
@@ -140,7 +140,8 @@ export const booking: Translation<typeof source> = {
   walkIn: {
     freeNow: 'Libre maintenant',
     freeAt: 'Libre à {{time}}',
-    unavailable: 'Indisponible pour cela aujourd’hui',
+    unavailable: 'Complet aujourd’hui',
+    notQualified: 'Ne propose pas cette prestation',
     nobody: 'Personne ne peut assurer ces prestations aujourd’hui. Changez-les, ou réservez un autre jour.',
     needsWorker: 'Choisissez un coiffeur',
     startNow: 'Commencer avec {{worker}}',
@@ -184,6 +185,7 @@ export const booking: Translation<typeof source> = {
     cancelled_one: '{{count}} rendez-vous annulé',
     cancelled_other: '{{count}} rendez-vous annulés',
   },
+  undone: 'Retour à l’état précédent',
   addPayment: 'Encaisser',
   override: {
     title: 'Garder cet horaire quand même ?',

@@ -4,36 +4,33 @@ import { useWorkersQuery } from '../../api/workers';
 import { useToday } from '../../hooks/use-clock';
 import { useFormatter } from '../../hooks/use-formatter';
 import { useShop } from '../../hooks/use-shop';
+import { useAppointmentText } from '../schedule/use-appointment-text';
 
-export interface AppointmentText {
+interface BookingText {
   /** "Today, 10:15" or "Thu 14 Jan, 10:15". */
   formatStart: (start: number) => string;
   /** The weekday alone within the coming week, and otherwise the date. */
   formatShortDay: (date: string) => string;
-  formatServices: (appointment: Pick<Appointment, 'services'>) => string;
+  formatServices: (appointment: Appointment) => string;
   formatInterval: (intervalWeeks: number) => string;
   formatLastVisit: (summary: CustomerSummary) => string;
-  getCustomerName: (appointment: Pick<Appointment, 'customer_name'>) => string;
+  getCustomerName: (appointment: Appointment) => string;
   getWorkerName: (workerId: string) => string;
 }
 
-/** Joins the parts of a subtitle, and leaves out the missing ones. */
-export function joinParts(...parts: (string | false | null | undefined)[]): string {
-  return parts.filter(Boolean).join(' · ');
-}
-
-export function useAppointmentText(): AppointmentText {
+export function useBookingText(): BookingText {
   const { t } = useTranslation();
   const { formatDate, formatDay, formatList, formatTime } = useFormatter();
   const { timezone } = useShop();
   const today = useToday();
-  const { data: workers } = useWorkersQuery();
+  const { data: workers = [] } = useWorkersQuery();
+  const { formatServices, getCustomerName } = useAppointmentText(workers);
 
   return {
     formatStart: (start) => formatList([formatDay(toDate(start, timezone), today), formatTime(start)]),
-    formatServices: ({ services }) => formatList(services.map((service) => service.name)),
-    getCustomerName: ({ customer_name }) => customer_name ?? t('common.walkIn'),
-    getWorkerName: (workerId) => workers?.find((worker) => worker.id === workerId)?.name ?? '',
+    formatServices,
+    getCustomerName,
+    getWorkerName: (workerId) => workers.find((worker) => worker.id === workerId)?.name ?? '',
     formatInterval: (count) => (count === 1 ? t('booking.repeat.weekly') : t('booking.repeat.everyWeeks', { count })),
     formatShortDay(date) {
       const dayCount = countDaysBetween(today, date);
