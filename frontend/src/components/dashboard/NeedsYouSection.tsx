@@ -2,6 +2,7 @@ import { LIMITS, type Appointment, type Worker } from '@chairday/domain';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppointmentActions } from '../../hooks/use-appointment-actions';
+import { useToday } from '../../hooks/use-clock';
 import { useFormatter } from '../../hooks/use-formatter';
 import { openAppointment } from '../schedule/open-appointment';
 import { useAppointmentText } from '../schedule/use-appointment-text';
@@ -17,13 +18,16 @@ interface WorkersProps {
 
 function RequestRow({ appointment, workers }: WorkersProps & { appointment: Appointment }): ReactNode {
   const { t } = useTranslation();
-  const { getCustomerName, formatServicesWithWorker, formatStart } = useAppointmentText(workers);
+  const { formatDay, formatTime } = useFormatter();
+  const { getCustomerName, formatServicesWithWorker } = useAppointmentText(workers);
   const { changeStatus } = useAppointmentActions();
+  const today = useToday();
   const name = getCustomerName(appointment);
+  const dayPrefix = appointment.date === today ? '' : `${formatDay(appointment.date, today)} · `;
   return (
     <ListRow
-      title={t('dashboard.needsYou.request', { name, time: formatStart(appointment) })}
-      subtitle={formatServicesWithWorker(appointment)}
+      title={t('dashboard.needsYou.request', { name, time: formatTime(appointment.start) })}
+      subtitle={dayPrefix + formatServicesWithWorker(appointment)}
       onPress={() => openAppointment(appointment.id)}
       action={
         <Button

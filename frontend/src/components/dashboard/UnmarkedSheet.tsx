@@ -12,7 +12,7 @@ import { useAgenda } from './use-agenda';
 export function UnmarkedSheet({ workers }: { workers: readonly Worker[] }): ReactNode {
   const { t } = useTranslation();
   const { formatMoney } = useFormatter();
-  const { getCustomerName, getWorkerName, formatStart } = useAppointmentText(workers);
+  const { getCustomerName, formatSlot } = useAppointmentText(workers);
   const { changeStatus } = useAppointmentActions();
   const close = useCloseSheet();
   const unmarked = useAgenda().unmarked.slice(0, LIMITS.appointmentsPerChange);
@@ -54,7 +54,7 @@ export function UnmarkedSheet({ workers }: { workers: readonly Worker[] }): Reac
           <CheckRow
             key={appointment.id}
             title={getCustomerName(appointment)}
-            subtitle={`${formatStart(appointment)} · ${getWorkerName(appointment)}`}
+            subtitle={formatSlot(appointment)}
             value={!excludedIds.includes(appointment.id)}
             onChange={(isSelected) => setSelected(appointment.id, isSelected)}
             action={

@@ -13,8 +13,6 @@ import { openAppointment } from './open-appointment';
 import { getVerticalFrame, type TimelineMetrics } from './timeline-metrics';
 
 export const CARD_INSET = 2;
-/** A card of this width has room for its times. */
-const WIDE_CARD_WIDTH = 240;
 
 interface AppointmentCardProps {
   card: CardLayout;
@@ -64,11 +62,7 @@ export const AppointmentCard = memoByValue(function AppointmentCard(props: Appoi
       onPress={() => openAppointment(appointment.id)}
       style={[styles.card, frame, { start: CARD_INSET + card.laneIndex * laneWidth, width: laneWidth - CARD_INSET }]}
     >
-      <CardFace
-        appointment={appointment}
-        durationMin={card.end - card.start}
-        timeText={laneWidth >= WIDE_CARD_WIDTH ? formatTimeRange(appointment) : undefined}
-      />
+      <CardFace appointment={appointment} durationMin={card.end - card.start} width={laneWidth} />
       <Highlight appointmentId={appointment.id} />
     </Touchable>
   );

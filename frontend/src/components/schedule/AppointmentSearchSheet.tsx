@@ -5,7 +5,6 @@ import { useAppointmentSearchQuery } from '../../api/appointments';
 import { useCustomerSearchQuery } from '../../api/customer-search';
 import { useWorkersQuery } from '../../api/workers';
 import { useToday } from '../../hooks/use-clock';
-import { useFormatter } from '../../hooks/use-formatter';
 import { useShop } from '../../hooks/use-shop';
 import { StatusBadge } from '../appointment/StatusBadge';
 import { EmptyState, ListCard, ListRow, QueryContent, SearchField, Section, Sheet, useCloseSheet } from '../ui';
@@ -20,9 +19,7 @@ function ResultSection({
   appointments,
   onSelect,
 }: SelectProps & { title: string; appointments: Appointment[] }): ReactNode {
-  const { formatDay, formatList, formatTime } = useFormatter();
-  const { getCustomerName, getWorkerName } = useAppointmentText(useWorkersQuery().data ?? []);
-  const today = useToday();
+  const { getCustomerName, formatSlot } = useAppointmentText(useWorkersQuery().data ?? []);
   if (appointments.length === 0) return null;
   return (
     <Section title={title}>
@@ -31,7 +28,7 @@ function ResultSection({
           <ListRow
             key={item.id}
             title={getCustomerName(item)}
-            subtitle={`${formatList([formatDay(item.date, today), formatTime(item.start)])} · ${getWorkerName(item)}`}
+            subtitle={formatSlot(item)}
             trailing={<StatusBadge status={item.status} />}
             onPress={() => onSelect(item)}
           />

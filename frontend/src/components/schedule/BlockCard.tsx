@@ -58,5 +58,5 @@ export function BlockCard({ layout, workerName, metrics }: BlockCardProps): Reac
 const styles = StyleSheet.create({
   block: { position: 'absolute', start: CARD_INSET, borderRadius: RADIUS.small, overflow: 'hidden' },
   hatch: { position: 'absolute' },
-  title: { paddingHorizontal: SPACING.sm, paddingTop: SPACING.xs, fontSize: 12.5 },
+  title: { paddingHorizontal: SPACING.sm, paddingTop: SPACING.xs, fontSize: 12 },
 });

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormatter } from '../../hooks/use-formatter';
 import { RADIUS, useColors, type ColorName } from '../../theme';
-import { Icon, Row, Text, type IconName } from '../ui';
+import { Icon, Text, type IconName, type TextProps } from '../ui';
 import { ROW_MINUTES } from './day-layout';
 import { MAX_TEXT_SCALE } from './timeline-metrics';
 
@@ -25,21 +25,35 @@ const APPEARANCES: Record<AppointmentStatus, StatusAppearance> = {
   cancelled: { fill: 'background', edge: 'inputBorder', text: 'textSecondary', showsStatus: true },
 };
 
+/** A narrower card gives its first line to the name alone, and a wider one has room for its times. */
+const NARROW_WIDTH = 80;
+const WIDE_WIDTH = 240;
+
 interface CardFaceProps {
   appointment: Appointment;
   durationMin: number;
-  /** Shown at the end of the first line. */
-  timeText?: string;
+  width: number;
+}
+
+function CardText(props: TextProps): ReactNode {
+  return <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={MAX_TEXT_SCALE} {...props} />;
 }
 
 /** The drawing of an appointment, which fills its parent. */
-export function CardFace({ appointment, durationMin, timeText }: CardFaceProps): ReactNode {
+export function CardFace({ appointment, durationMin, width }: CardFaceProps): ReactNode {
   const { t } = useTranslation();
-  const { formatList } = useFormatter();
+  const { formatList, formatTimeRange } = useFormatter();
   const colors = useColors();
   const { status } = appointment;
   const { fill, edge, text, icon, showsStatus } = APPEARANCES[status];
-  const detailLineCount = Math.floor(durationMin / ROW_MINUTES) - 1;
+  const detailLineCount = Math.max(Math.floor(durationMin / ROW_MINUTES) - 1, 0);
+  const hasIconLine = width < NARROW_WIDTH && detailLineCount > 0;
+  const icons = (
+    <>
+      {icon && <Icon name={icon} size={12} color={text} />}
+      {appointment.has_failed_message && <Icon name="warning" size={12} color="warning" />}
+    </>
+  );
 
   return (
     <View
@@ -50,35 +64,29 @@ export function CardFace({ appointment, durationMin, timeText }: CardFaceProps):
       ]}
     >
       {status === 'pending' && <View style={[styles.dashes, { borderColor: colors[edge] }]} />}
-      <Row gap="xs">
-        <Text
+      <View style={styles.line}>
+        <CardText
           variant="secondary"
           weight="semiBold"
           color={status === 'cancelled' ? text : 'textPrimary'}
-          numberOfLines={1}
-          maxFontSizeMultiplier={MAX_TEXT_SCALE}
           style={[styles.name, status === 'cancelled' && styles.struck]}
         >
           {appointment.customer_name ?? t('common.walkIn')}
-        </Text>
-        {icon && <Icon name={icon} size={12} color={text} />}
-        {appointment.has_failed_message && <Icon name="warning" size={12} color="warning" />}
-        {timeText !== undefined && (
-          <Text variant="caption" color={text} isTabular maxFontSizeMultiplier={MAX_TEXT_SCALE} style={styles.time}>
-            {timeText}
-          </Text>
+        </CardText>
+        {!hasIconLine && icons}
+        {width >= WIDE_WIDTH && (
+          <CardText color={text} isTabular style={styles.time}>
+            {formatTimeRange(appointment)}
+          </CardText>
         )}
-      </Row>
+      </View>
       {detailLineCount > 0 && (
-        <Text
-          variant="caption"
-          color={text}
-          numberOfLines={detailLineCount}
-          maxFontSizeMultiplier={MAX_TEXT_SCALE}
-          style={styles.detail}
-        >
-          {showsStatus ? t(`common.status.${status}`) : formatList(appointment.services.map(({ name }) => name))}
-        </Text>
+        <View style={styles.line}>
+          {hasIconLine && icons}
+          <CardText color={text} numberOfLines={hasIconLine ? 1 : detailLineCount} style={styles.detail}>
+            {showsStatus ? t(`common.status.${status}`) : formatList(appointment.services.map(({ name }) => name))}
+          </CardText>
+        </View>
       )}
     </View>
   );
@@ -88,8 +96,8 @@ const styles = StyleSheet.create({
   face: {
     flex: 1,
     paddingTop: 4,
-    paddingStart: 6,
-    paddingEnd: 4,
+    paddingStart: 5,
+    paddingEnd: 2,
     borderStartWidth: 3,
     borderRadius: RADIUS.small,
     overflow: 'hidden',
@@ -105,8 +113,9 @@ const styles = StyleSheet.create({
     borderStyle: 'dashed',
     borderRadius: RADIUS.small,
   },
-  name: { flexShrink: 1, fontSize: 12.5 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: 2 },
+  name: { flexShrink: 1, fontSize: 12 },
   struck: { textDecorationLine: 'line-through' },
-  time: { marginStart: 'auto', paddingEnd: 4, fontSize: 12 },
-  detail: { fontSize: 11.5 },
+  time: { marginStart: 'auto', paddingEnd: 6, fontSize: 12 },
+  detail: { flexShrink: 1, fontSize: 11.5 },
 });

@@ -26,7 +26,7 @@ export function DraggedCard({ drag, metrics }: { drag: CardDrag; metrics: Timeli
 
   return (
     <Animated.View aria-hidden style={[styles.card, size, positionStyle]}>
-      <CardFace appointment={card.appointment} durationMin={card.end - card.start} />
+      <CardFace appointment={card.appointment} durationMin={card.end - card.start} width={size.width} />
       {phase === 'held' && (
         <View style={styles.time}>
           <Text variant="secondary" weight="semiBold" color="textInverse" isTabular maxFontSizeMultiplier={1.3}>

@@ -8,8 +8,8 @@ interface AppointmentText {
   getWorkerName: (appointment: Appointment) => string;
   formatServices: (appointment: Appointment) => string;
   formatServicesWithWorker: (appointment: Appointment) => string;
-  /** The time, after the day when that is not today. */
-  formatStart: (appointment: Appointment) => string;
+  /** The day, the time and the worker. */
+  formatSlot: (appointment: Appointment) => string;
 }
 
 /** The phrases with which list rows describe an appointment. */
@@ -26,7 +26,7 @@ export function useAppointmentText(workers: readonly Worker[]): AppointmentText 
     getCustomerName: (appointment) => appointment.customer_name ?? t('common.walkIn'),
     formatServicesWithWorker: (appointment) =>
       t('dashboard.servicesWithWorker', { services: formatServices(appointment), worker: getWorkerName(appointment) }),
-    formatStart: ({ date, start }) =>
-      date === today ? formatTime(start) : formatList([formatDay(date, today), formatTime(start)]),
+    formatSlot: (appointment) =>
+      `${formatList([formatDay(appointment.date, today), formatTime(appointment.start)])} · ${getWorkerName(appointment)}`,
   };
 }

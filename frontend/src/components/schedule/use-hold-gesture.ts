@@ -93,6 +93,7 @@ export function useHoldGesture(
   useEffect(() => edgeScroll.setActive(isDragging), [edgeScroll, isDragging]);
 
   return Gesture.Pan()
+    .withTestId('timeline-hold')
     .activateAfterLongPress(HOLD_DURATION_MS)
     .onStart(({ x, y, absoluteX, absoluteY }) => {
       const viewportX = directionSign > 0 ? x - gutterWidth : visibleWidth - x;

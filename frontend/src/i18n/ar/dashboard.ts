@@ -18,7 +18,7 @@ export const dashboard: Translation<typeof source> = {
   book: 'حجز',
   needsYou: {
     title: 'بانتظارك',
-    request: 'طلب من {{name}}: {{time}}',
+    request: 'طلب {{name}} الساعة {{time}}',
     confirmLabel: 'تأكيد {{name}}',
     showAll: 'عرض الكل ({{total}})',
     showFewer: 'عرض أقل',
