@@ -17,6 +17,7 @@ import { createRowLimitRefusal } from './import/table';
 import { findKnownHeader } from './import/table-layout';
 
 const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
+const SIGNATURE_LENGTH = 1000;
 const REJECTED_TEXT_LENGTH = 100;
 
 export interface CustomerFile {
@@ -44,6 +45,12 @@ function decodeText(bytes: Uint8Array): string {
   }
 }
 
+/** PDF, HTML, XML and JSON by their first characters, and binary files such as XLS by their null bytes. */
+function isOtherFormat(text: string): boolean {
+  const start = text.slice(0, SIGNATURE_LENGTH);
+  return /^\s*(%PDF|<[!?a-z]|\[?\s*\{)/i.test(start) || (start.match(/\0[^\0]/g) ?? []).length > 2;
+}
+
 /** Phones often give a picked file no extension, so the content decides the format. */
 async function parseRows(file: CustomerFile): Promise<{ rows: ParsedRow[]; layout: TableLayout | null }> {
   const { fileName, bytes, country, mapping = null } = file;
@@ -56,8 +63,7 @@ async function parseRows(file: CustomerFile): Promise<{ rows: ParsedRow[]; layou
   }
 
   const text = decodeText(bytes).replace(/\r+\n?/g, '\n');
-  if (/^\s*(%PDF|[<{])|\0[^\0]/.test(text))
-    throw new Refusal('file_unreadable', `${fileName} is not CSV, XLSX or vCard`);
+  if (isOtherFormat(text)) throw new Refusal('file_unreadable', `${fileName} is not CSV, XLSX or vCard`);
   if (CARD_START_PATTERN.test(text)) return { rows: parseVCards(text, country), layout: null };
   return parseTable(readCsvTable(text), { country, mapping, sheetName: null });
 }

@@ -27,7 +27,7 @@ async function readCandidates(
   context: ShopContext,
   rows: CustomerDetails[],
 ): Promise<(CustomerDetails & { id: string })[]> {
-  const customers = getShopCollection(context, 'customers');
+  const customers = getShopCollection(context, 'customers').withConverter(null);
   const createQueries = (field: string | FieldPath, values: string[]): Query[] =>
     splitIntoChunks([...new Set(values)], MAX_FILTER_VALUE_COUNT).map((chunk) => customers.where(field, 'in', chunk));
 

@@ -1,4 +1,9 @@
-import { isPossiblePhoneNumber, isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js';
+import {
+  getCountryCallingCode,
+  isPossiblePhoneNumber,
+  isSupportedCountry,
+  parsePhoneNumberFromString,
+} from 'libphonenumber-js';
 import * as z from 'zod';
 import { createIssue } from '../platform/field-schemas';
 
@@ -20,9 +25,16 @@ function parsePossibleNumber(text: string, country: string): string | null {
   return phone?.isPossible() ? phone.number : null;
 }
 
+/** Germany allows national numbers this long, so libphonenumber reads "4915100000142" as +49 4915100000142. */
+function hasBareCallingCode(text: string, country: string): boolean {
+  const digits = text.replace(/[\s.-]/g, '');
+  return /^\d{12,}$/.test(digits) && isSupportedCountry(country) && digits.startsWith(getCountryCallingCode(country));
+}
+
 /** Converts a number in any local or international form to E.164. Checks the length, not allocated prefixes. */
 export function normalizePhone(text: string, country: string): string | null {
   const cleanText = text.replace(BIDI_CONTROL_PATTERN, '').trim().replace(/^\(\+/, '+(');
+  if (hasBareCallingCode(cleanText, country)) return parsePossibleNumber(`+${cleanText}`, country);
   return parsePossibleNumber(cleanText, country) ?? parsePossibleNumber(cleanText.replace(/^00/, '+'), country);
 }
 

@@ -7,7 +7,7 @@ import { cleanCell, createRowLimitRefusal } from './table';
 
 export const CARD_START_PATTERN = /^(?=\ufeff?BEGIN:VCARD)/im;
 // vcf unfolds indented lines, but not the soft line breaks of version 2.1.
-const SOFT_BREAK_LINES_PATTERN = /^[^:\n]{0,200}QUOTED-PRINTABLE[^:\n]{0,200}:(?:.*=\n)+/gim;
+const SOFT_BREAK_LINES_PATTERN = /^[^:\n]{0,200}QUOTED-PRINTABLE[^:\n]{0,200}:(?:.*= *\n)+/gim;
 
 const parametersSchema = z.object({
   type: z.union([z.string(), z.array(z.string())]).default([]),
@@ -75,7 +75,7 @@ function parseCard(cardText: string, rowNumber: number, country: string): Parsed
 /** `text` has line feeds as its only line breaks. A damaged card is rejected, and the others are read. */
 export function parseVCards(text: string, country: string): ParsedRow[] {
   const cardTexts = text
-    .replace(SOFT_BREAK_LINES_PATTERN, (lines) => lines.replaceAll('=\n', ''))
+    .replace(SOFT_BREAK_LINES_PATTERN, (lines) => lines.replace(/= *\n/g, ''))
     .split(CARD_START_PATTERN)
     .filter((part) => CARD_START_PATTERN.test(part));
   if (cardTexts.length > IMPORT_LIMITS.rowCount) throw createRowLimitRefusal();

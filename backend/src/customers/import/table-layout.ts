@@ -1,9 +1,10 @@
-import { hasNameField, type ColumnMapping, type ImportField, type TableLayout } from '@chairday/domain';
+import { hasNameField, normalizeName, type ColumnMapping, type ImportField, type TableLayout } from '@chairday/domain';
 import { findTitleField } from './column-titles';
 import { findCellKind } from './contact-cells';
 import { LEADING_ROW_COUNT, type Table, type TableRow } from './table';
 
 const SAMPLE_LENGTH = 60;
+const TOTAL_ROW_PATTERN = /^(grand total|total|totals|totaux|totale|totaal|summe|gesamt|المجموع|الاجمالي)( |$)/;
 
 type Fields = (ImportField | null)[];
 
@@ -25,6 +26,10 @@ function countValues({ cells }: TableRow): number {
   return cells.filter((cell) => cell !== '').length;
 }
 
+function isTotalRow(row: TableRow | undefined, country: string): boolean {
+  return row !== undefined && TOTAL_ROW_PATTERN.test(normalizeName(row.cells.join(' '))) && !hasContact(row, country);
+}
+
 /** The leading row that names the most fields. One known title among contact details is a coincidence. */
 export function findKnownHeader(table: Table, country: string): TableRow | null {
   const candidates = table
@@ -35,7 +40,7 @@ export function findKnownHeader(table: Table, country: string): TableRow | null 
   return candidates[0]?.row ?? null;
 }
 
-/** Separates the header from the customers, and drops the title rows above it. `hasHeader` overrides the detection. */
+/** Separates the header from the customers, and drops title and total rows. `hasHeader` overrides the detection. */
 export function splitTable(table: Table, country: string, hasHeader?: boolean): TableSections {
   const knownHeader = findKnownHeader(table, country);
   const firstFullRow = table.slice(0, LEADING_ROW_COUNT).find((row) => countValues(row) > 1);
@@ -45,7 +50,7 @@ export function splitTable(table: Table, country: string, hasHeader?: boolean): 
   // Files that were joined, or printed in pages, repeat their header.
   const headerText = header.cells.join();
   const body = table.filter((row) => row.rowNumber > header.rowNumber && row.cells.join() !== headerText);
-  return { header, body };
+  return { header, body: isTotalRow(body.at(-1), country) ? body.slice(0, -1) : body };
 }
 
 function countColumns(rows: Table): number {

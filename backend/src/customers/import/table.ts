@@ -15,6 +15,8 @@ export const LEADING_ROW_COUNT = 50;
 // Control characters other than tab and line feed, the zero-width space, and the byte order mark.
 const INVISIBLE_PATTERN = /[^\P{Cc}\t\n]|[\u200b\ufeff]/gu;
 
+const CONTENT_PATTERN = /[\p{L}\p{N}\p{Extended_Pictographic}]/u;
+
 export function cleanCell(text: string): string {
   return unescapeCsvCell(text.replace(INVISIBLE_PATTERN, '').trim()).normalize('NFC');
 }
@@ -23,11 +25,11 @@ export function createRowLimitRefusal(): Refusal {
   return new Refusal('file_too_many_rows', `The file has more than ${IMPORT_LIMITS.rowCount} rows`);
 }
 
-/** Adds the row to `table` unless it is empty. Refuses as soon as a limit is passed. */
+/** Adds the row to `table` unless it is empty or only a rule such as "-----". Refuses as soon as a limit is passed. */
 export function appendRow(table: Table, rowNumber: number, rawCells: readonly string[]): void {
   const cells = rawCells.map((cell) => (cell === '' ? cell : cleanCell(cell)));
+  if (!cells.some((cell) => CONTENT_PATTERN.test(cell))) return;
   const columnCount = cells.findLastIndex((cell) => cell !== '') + 1;
-  if (columnCount === 0) return;
   if (columnCount > IMPORT_LIMITS.columnCount) {
     throw new Refusal('file_too_many_columns', `Row ${rowNumber} has more than ${IMPORT_LIMITS.columnCount} columns`);
   }
