@@ -1,3 +1,4 @@
+/** @jsxImportSource preact */
 import { CODE_LIFETIME_MS, INVITATION_LIFETIME_DAYS, MINUTE_MS, type Language } from '@chairday/domain';
 import { logger } from 'firebase-functions/logger';
 import { renderToString } from 'preact-render-to-string';

@@ -1,12 +1,4 @@
-import {
-  getUtcOffsetMs,
-  isTimeZone,
-  listCountryTimeZones,
-  MINUTE_MS,
-  toClockTime,
-  type Language,
-  type ShopRegion,
-} from '@chairday/domain';
+import { getUtcOffsetMs, isTimeZone, MINUTE_MS, toClockTime, type Language, type ShopRegion } from '@chairday/domain';
 import { getCalendars, getLocales } from 'expo-localization';
 import regionData from './region-data.json';
 
@@ -40,30 +32,33 @@ export function formatZoneOffset(timeZone: string, now: number): string {
   return `UTC${offsetMin < 0 ? '−' : '+'}${toClockTime(Math.abs(offsetMin))}`;
 }
 
-/** `region` in `country`, with that country's currency. The zone stays when the country has it. */
-export function applyCountry(region: ShopRegion, country: string): ShopRegion {
-  const zones = listCountryTimeZones(country);
-  const currency = regionData.countries.find((entry) => entry.code === country)?.currency ?? region.currency;
+function findCountry(code: string | null): (typeof regionData.countries)[number] | undefined {
+  return regionData.countries.find((country) => country.code === code);
+}
+
+/** The most populous zone is first. */
+export function listOwnZones(countryCode: string): string[] {
+  return findCountry(countryCode)?.zones ?? [];
+}
+
+/** `region` in another country, with that country's currency. The zone stays when the country has it. */
+export function applyCountry(region: ShopRegion, countryCode: string): ShopRegion {
+  const { zones = [], currency = region.currency } = findCountry(countryCode) ?? {};
   const timezone = zones.includes(region.timezone) ? region.timezone : (zones[0] ?? region.timezone);
-  return { ...region, country, currency, timezone };
+  return { ...region, country: countryCode, currency, timezone };
 }
 
 /** The phone's zone says more about where it is than its region setting, which often follows the language. */
 export function suggestRegion(): ShopRegion {
-  const { regionCode } = getLocales()[0];
   const { timeZone, firstWeekday } = getCalendars()[0];
-  const deviceZone = timeZone !== null && isTimeZone(timeZone) ? timeZone : null;
-  const countries = regionData.countries.map((entry) => entry.code);
-  const zoneCountries = countries.filter(
-    (code) => deviceZone !== null && listCountryTimeZones(code).includes(deviceZone),
-  );
-  const candidates = zoneCountries.length > 0 ? zoneCountries : countries;
-  const country = candidates.find((code) => code === regionCode) ?? zoneCountries[0] ?? FALLBACK_REGION.country;
-  const region = applyCountry(FALLBACK_REGION, country);
+  const deviceZone = timeZone?.includes('/') && isTimeZone(timeZone) ? timeZone : null;
+  const zoneCountry = regionData.countries.find(({ zones }) => deviceZone !== null && zones.includes(deviceZone));
+  const country = zoneCountry ?? findCountry(getLocales()[0].regionCode);
+  const region = country ? applyCountry(FALLBACK_REGION, country.code) : FALLBACK_REGION;
+  // expo-localization counts Sunday as 1.
   return {
     ...region,
-    timezone: deviceZone?.includes('/') ? deviceZone : region.timezone,
-    // expo-localization counts Sunday as 1.
+    timezone: deviceZone ?? region.timezone,
     week_start: firstWeekday === null ? 1 : firstWeekday - 1,
   };
 }

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import Svg, { Circle, Defs, G, LinearGradient, Mask, Path, Rect, Stop } from 'react-native-svg';
 import { AVATAR_FILLS, SPACING, useColors, type ColorName } from '../../theme';
 
@@ -71,8 +71,14 @@ function AppointmentShape({ card, index }: { card: DrawnCard; index: number }): 
 /** A tilted day on the schedule, which fades out above and below. It is cropped to the height it gets. */
 export function WelcomeDrawing(): ReactNode {
   const colors = useColors();
+  const [visibleHeight, setVisibleHeight] = useState(HEIGHT);
+
+  function fitFade({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    if (layout.width > 0) setVisibleHeight(Math.min(HEIGHT, (WIDTH * layout.height) / layout.width));
+  }
+
   return (
-    <View aria-hidden style={styles.frame}>
+    <View aria-hidden onLayout={fitFade} style={styles.frame}>
       <Svg
         width="100%"
         height="100%"
@@ -88,7 +94,7 @@ export function WelcomeDrawing(): ReactNode {
             <Stop offset={1} stopColor="white" stopOpacity={0} />
           </LinearGradient>
           <Mask id="welcome-mask">
-            <Rect width={WIDTH} height={HEIGHT} fill="url(#welcome-fade)" />
+            <Rect y={(HEIGHT - visibleHeight) / 2} width={WIDTH} height={visibleHeight} fill="url(#welcome-fade)" />
           </Mask>
         </Defs>
         <G mask="url(#welcome-mask)">

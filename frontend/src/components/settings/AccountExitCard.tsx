@@ -6,7 +6,7 @@ import { askConfirmation, ListCard, ListRow, openSheet } from '../ui';
 import { DeleteAccountSheet } from './DeleteAccountSheet';
 
 /** Sign out and Delete account, which a user needs with or without a shop. */
-export function AccountExitCard(): ReactNode {
+export function AccountExitCard({ offersDeletion = true }: { offersDeletion?: boolean }): ReactNode {
   const { t } = useTranslation();
   const { email } = useSessionUser();
   const signOut = useSignOutMutation();
@@ -30,13 +30,15 @@ export function AccountExitCard(): ReactNode {
         isDisabled={signOut.isPending}
         onPress={askToSignOut}
       />
-      <ListRow
-        icon="person-remove-outline"
-        tone="danger"
-        title={t('account.deleteAccount.action')}
-        requiresConnection
-        onPress={() => openSheet(<DeleteAccountSheet />)}
-      />
+      {offersDeletion && (
+        <ListRow
+          icon="person-remove-outline"
+          tone="danger"
+          title={t('account.deleteAccount.action')}
+          requiresConnection
+          onPress={() => openSheet(<DeleteAccountSheet />)}
+        />
+      )}
     </ListCard>
   );
 }

@@ -1,9 +1,16 @@
-import { listCountryTimeZones, listTimeZones, type ShopRegion } from '@chairday/domain';
+import { listTimeZones, type ShopRegion } from '@chairday/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCurrentMinute } from '../../hooks/use-clock';
 import { useLanguage } from '../../i18n/language-context';
-import { applyCountry, formatZoneOffset, getRegionName, getZoneCity, listRegionNames } from '../../i18n/regions';
+import {
+  applyCountry,
+  formatZoneOffset,
+  getRegionName,
+  getZoneCity,
+  listOwnZones,
+  listRegionNames,
+} from '../../i18n/regions';
 import { Icon, ListCard, ListRow, openSheet, OptionSheet, type ListRowProps, type Option } from '../ui';
 
 /** Zones named after a place, as opposed to aliases such as `EST` or `Etc/GMT+1`. */
@@ -19,7 +26,7 @@ interface RegionCardProps {
 /** The country's own zones come first. */
 function listZoneOptions({ country, timezone }: ShopRegion, now: number): Option<string>[] {
   const placeZones = listTimeZones().filter((zone) => PLACE_ZONE_PATTERN.test(zone));
-  return [...new Set([timezone, ...listCountryTimeZones(country), ...placeZones])].map((zone) => ({
+  return [...new Set([timezone, ...listOwnZones(country), ...placeZones])].map((zone) => ({
     value: zone,
     title: getZoneCity(zone),
     subtitle: `${zone.split('/', 1).join('')} · ${formatZoneOffset(zone, now)}`,

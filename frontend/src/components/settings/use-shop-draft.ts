@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { ShopMutation } from '../../api/use-shop-mutation';
 import { useDiscardGuard } from '../../hooks/use-discard-guard';
 import { useShop } from '../../hooks/use-shop';
-import { showToast, type ButtonProps } from '../ui';
+import { showToast } from '../ui';
 
 export type ShopChanges = RequestOf<typeof updateShopOperation>;
 type UpdateMutation = ShopMutation<typeof updateShopOperation>;
@@ -23,38 +23,30 @@ export function pickChangedFields(values: ShopChanges, base: ShopChanges): ShopC
   );
 }
 
-/** Guards a settings screen against losing changes. `saveChanges` leaves the screen once they are stored. */
-export function useShopSaver(
-  mutation: UpdateMutation,
-  hasChanges: boolean,
-): { saveChanges: (changes: ShopChanges) => void; buttonProps: ButtonProps } {
+/** Guards a settings screen against losing changes. Returns a function that saves them, then leaves the screen. */
+export function useShopSaver(mutation: UpdateMutation, hasChanges: boolean): (changes: ShopChanges) => void {
   const { t } = useTranslation();
   const leaveScreen = useDiscardGuard(hasChanges);
-  return {
-    saveChanges: (changes) =>
-      mutation.mutate(changes, {
-        onSuccess: () => {
-          showToast({ message: t('settings.saved') });
-          leaveScreen();
-        },
-      }),
-    buttonProps: {
-      label: t('common.actions.save'),
-      isLoading: mutation.isPending,
-      isDisabled: !hasChanges,
-      requiresConnection: true,
-    },
-  };
+
+  function confirmSave(): void {
+    showToast({ message: t('settings.saved') });
+    leaveScreen();
+  }
+
+  return (changes) =>
+    Object.keys(changes).length === 0 ? leaveScreen() : mutation.mutate(changes, { onSuccess: confirmSave });
 }
 
 /** The state of a settings screen whose inputs are all choices, and so need no validation. */
-export function useShopDraft(mutation: UpdateMutation): ShopDraft & { saveButtonProps: ButtonProps } {
+export function useShopDraft(
+  mutation: UpdateMutation,
+): ShopDraft & { save: { isLoading: boolean; onPress: () => void } } {
   const shop = useShop();
   const [changes, setChanges] = useState<ShopChanges>({});
-  const { saveChanges, buttonProps } = useShopSaver(mutation, Object.keys(changes).length > 0);
+  const saveChanges = useShopSaver(mutation, Object.keys(changes).length > 0);
   return {
     draft: { ...shop, ...changes },
     changeDraft: (newChanges) => setChanges((current) => pickChangedFields({ ...current, ...newChanges }, shop)),
-    saveButtonProps: { ...buttonProps, onPress: () => saveChanges(changes) },
+    save: { isLoading: mutation.isPending, onPress: () => saveChanges(changes) },
   };
 }

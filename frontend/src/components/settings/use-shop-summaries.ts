@@ -1,7 +1,7 @@
 // The subtitles of the Shop tab's rows. Each is a general description until its data has loaded.
 import { addDays, isOffered, listOpenWeekdayRuns, SOCIAL_NETWORKS } from '@chairday/domain';
 import { useTranslation } from 'react-i18next';
-import { useAbsencesQuery } from '../../api/absences';
+import { useUpcomingAbsencesQuery } from '../../api/absences';
 import { useProductsQuery, useServicesQuery } from '../../api/catalog';
 import { useMembersQuery } from '../../api/members';
 import { useStoriesQuery } from '../../api/stories';
@@ -10,14 +10,12 @@ import { useWorkersQuery } from '../../api/workers';
 import { useToday } from '../../hooks/use-clock';
 import { useFormatter } from '../../hooks/use-formatter';
 import { useShop } from '../../hooks/use-shop';
-
-function joinParts(parts: readonly (string | false)[]): string {
-  return parts.filter((part) => part !== false).join(' · ');
-}
+import { joinDetails } from '../../i18n/join-details';
 
 function useAbsenceSummary(date: string, day: 'Today' | 'Tomorrow'): string | false {
   const { t } = useTranslation();
-  const absences = useAbsencesQuery(date, date).data ?? [];
+  const absences =
+    useUpcomingAbsencesQuery().data?.filter(({ start_date, end_date }) => start_date <= date && date <= end_date) ?? [];
   const workers = useWorkersQuery().data ?? [];
   const absentWorkers = workers.filter(
     ({ id, active }) => active && absences.some(({ worker_id }) => worker_id === id),
@@ -37,17 +35,17 @@ export function useTeamSummary(): string {
   const awayTomorrow = useAbsenceSummary(addDays(today, 1), 'Tomorrow');
   return count === 0
     ? t('settings.tab.teamHint')
-    : joinParts([t('settings.tab.workers', { count }), awayToday || awayTomorrow]);
+    : joinDetails(t('settings.tab.workers', { count }), awayToday || awayTomorrow);
 }
 
 export function useCatalogSummary(): string {
   const { t } = useTranslation();
   const serviceCount = useServicesQuery().data?.filter(isOffered).length ?? 0;
   const productCount = useProductsQuery().data?.filter(isOffered).length ?? 0;
-  const summary = joinParts([
+  const summary = joinDetails(
     serviceCount > 0 && t('settings.tab.services', { count: serviceCount }),
     productCount > 0 && t('settings.tab.products', { count: productCount }),
-  ]);
+  );
   return summary || t('settings.tab.catalogHint');
 }
 
@@ -59,7 +57,9 @@ export function useHoursSummary(): string {
   const runs = listOpenWeekdayRuns(opening_hours, week_start).map(({ first, last }) =>
     [...new Set([first, last])].map((weekday) => formatWeekday(weekday, 'weekdayShort')).join(' – '),
   );
-  return joinParts([formatList(runs) || t('settings.tab.noHours'), count > 0 && t('settings.tab.closures', { count })]);
+  const isOpenDaily = new Set(opening_hours.map((range) => range.weekday)).size === 7;
+  const days = isOpenDaily ? t('settings.tab.everyDay') : formatList(runs);
+  return joinDetails(days || t('settings.tab.noHours'), count > 0 && t('settings.tab.closures', { count }));
 }
 
 export function useStoriesSummary(): string {
@@ -67,10 +67,10 @@ export function useStoriesSummary(): string {
   const stories = useStoriesQuery().data ?? [];
   const photoCount = stories.filter((story) => story.kind === 'photo').length;
   const videoCount = stories.length - photoCount;
-  const summary = joinParts([
+  const summary = joinDetails(
     photoCount > 0 && t('settings.tab.photos', { count: photoCount }),
     videoCount > 0 && t('settings.tab.videos', { count: videoCount }),
-  ]);
+  );
   return summary || t('settings.tab.storiesHint');
 }
 
@@ -92,5 +92,5 @@ export function useMembersSummary(): string {
   const count = useMembersQuery().data?.filter((member) => member.role === 'manager').length ?? 0;
   return count === 0
     ? t('settings.tab.membersHint')
-    : joinParts([t('settings.tab.oneOwner'), t('settings.tab.managers', { count })]);
+    : joinDetails(t('settings.tab.oneOwner'), t('settings.tab.managers', { count }));
 }

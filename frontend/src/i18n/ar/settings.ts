@@ -38,6 +38,7 @@ export const settings: Translation<typeof source> = {
     products_many: '{{count}} منتجًا',
     products_other: '{{count}} منتج',
     hours: 'ساعات العمل',
+    everyDay: 'كل يوم',
     noHours: 'لم تُحدَّد ساعات',
     closures_zero: 'لا إغلاقات قادمة',
     closures_one: 'إغلاق قادم',

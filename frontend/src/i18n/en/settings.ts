@@ -23,6 +23,7 @@ export const settings = {
     products_one: '{{count}} product',
     products_other: '{{count}} products',
     hours: 'Opening hours',
+    everyDay: 'Every day',
     noHours: 'No hours set',
     closures_one: '{{count}} closure ahead',
     closures_other: '{{count}} closures ahead',

@@ -26,6 +26,7 @@ export const settings: Translation<typeof source> = {
     products_one: '{{count}} produit',
     products_other: '{{count}} produits',
     hours: 'Horaires d’ouverture',
+    everyDay: 'Tous les jours',
     noHours: 'Aucun horaire',
     closures_one: '{{count}} fermeture à venir',
     closures_other: '{{count}} fermetures à venir',

@@ -18,6 +18,7 @@ import {
   Section,
 } from '../../components/ui';
 import type { Membership } from '../../hooks/use-shop';
+import { joinDetails } from '../../i18n/join-details';
 import type { OnboardingRoutes } from '../../navigation/onboarding-routes';
 import { selectShop } from '../../stores/session';
 
@@ -30,7 +31,7 @@ function ShopList({ memberships }: { memberships: Membership[] }): ReactNode {
           key={shop.id}
           leading={<Avatar name={shop.name} photoUrl={shop.banner_url} size={48} />}
           title={shop.name}
-          subtitle={[t(`account.roles.${member.role}`), shop.address].filter((part) => part !== '').join(' · ')}
+          subtitle={joinDetails(t(`account.roles.${member.role}`), shop.address)}
           onPress={() => selectShop(shop.id)}
         />
       ))}
@@ -102,7 +103,7 @@ export function ShopPickerScreen({ navigation }: NativeStackScreenProps<Onboardi
         </Section>
       )}
       <Section title={t('account.title')}>
-        <AccountExitCard />
+        <AccountExitCard offersDeletion={isFirstShop} />
       </Section>
     </Screen>
   );

@@ -2,11 +2,12 @@ import { listWeekdays } from '@chairday/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsRegionLockedQuery, useUpdateRegionMutation } from '../../api/shop';
+import { SaveFooter } from '../../components/form/SaveFooter';
 import { ChoiceRow } from '../../components/settings/ChoiceRow';
 import { LANGUAGE_OPTIONS } from '../../components/settings/LanguageSheet';
 import { RegionCard } from '../../components/settings/RegionCard';
 import { useShopDraft } from '../../components/settings/use-shop-draft';
-import { Button, ListCard, ListSkeleton, QueryContent, Screen, Section, Text } from '../../components/ui';
+import { ListCard, ListSkeleton, QueryContent, Screen, Section, Text } from '../../components/ui';
 import { useFormatter } from '../../hooks/use-formatter';
 
 const MONDAY = 1;
@@ -15,11 +16,11 @@ export function RegionSettingsScreen(): ReactNode {
   const { t } = useTranslation();
   const { formatWeekday } = useFormatter();
   const isLockedQuery = useIsRegionLockedQuery();
-  const { draft, changeDraft, saveButtonProps } = useShopDraft(useUpdateRegionMutation());
+  const { draft, changeDraft, save } = useShopDraft(useUpdateRegionMutation());
   const { country, timezone, currency, week_start } = draft;
 
   return (
-    <Screen title={t('settings.region.title')} footer={<Button {...saveButtonProps} />}>
+    <Screen title={t('settings.region.title')} footer={<SaveFooter save={save} />}>
       <Section title={t('settings.region.display')}>
         <ListCard>
           <ChoiceRow

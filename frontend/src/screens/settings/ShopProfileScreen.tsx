@@ -4,6 +4,7 @@ import { Controller, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useUpdateShopMutation } from '../../api/shop';
 import { FormTextField } from '../../components/form/FormTextField';
+import { SaveFooter } from '../../components/form/SaveFooter';
 import { BannerField } from '../../components/media/BannerField';
 import {
   createProfileSchema,
@@ -12,7 +13,7 @@ import {
   type ProfileValues,
 } from '../../components/settings/profile-form';
 import { pickChangedFields, useShopSaver } from '../../components/settings/use-shop-draft';
-import { Button, Card, Column, Icon, Screen, Section } from '../../components/ui';
+import { Card, Column, Icon, Screen, Section } from '../../components/ui';
 import { useShop } from '../../hooks/use-shop';
 import { useZodForm } from '../../hooks/use-zod-form';
 
@@ -96,11 +97,15 @@ export function ShopProfileScreen(): ReactNode {
   const { t } = useTranslation();
   const [initialShop] = useState(useShop());
   const form = useZodForm(createProfileSchema(initialShop.country), toProfileInput(initialShop));
-  const { saveChanges, buttonProps } = useShopSaver(useUpdateShopMutation(), form.formState.isDirty);
+  const update = useUpdateShopMutation();
+  const saveChanges = useShopSaver(update, form.formState.isDirty);
   const submit = form.handleSubmit((values) => saveChanges(pickChangedFields(values, initialShop)));
 
   return (
-    <Screen title={t('settings.profile.title')} footer={<Button {...buttonProps} onPress={() => void submit()} />}>
+    <Screen
+      title={t('settings.profile.title')}
+      footer={<SaveFooter save={{ isLoading: update.isPending, onPress: () => void submit() }} />}
+    >
       <Controller
         control={form.control}
         name="banner_url"
