@@ -1,8 +1,8 @@
 import type { Appointment } from '../appointments/appointment';
 import { isActiveStatus } from '../appointments/status';
 import type { Absence, Worker } from '../team/worker';
-import { DAY_MS, listDates } from '../time/calendar-date';
-import { isOverlapping, type Interval } from '../time/interval';
+import { DAY_MS, listDates, toUtcMidnight } from '../time/calendar-date';
+import type { Interval } from '../time/interval';
 import { getDatesInterval, toWallClock } from '../time/time-zone';
 import { isBlockForWorker, type TimeBlock } from './time-block';
 import { listWorkingIntervals } from './working-hours';
@@ -34,44 +34,47 @@ export interface WorkerDay {
   occupied: Interval[];
 }
 
-function indexAppointmentsByDay(availability: Availability): Map<number, Availability['appointments'][number][]> {
-  const { worker, timeZone, excludedAppointmentId } = availability;
-  const appointmentsByDay = new Map<number, Availability['appointments'][number][]>();
-  for (const appointment of availability.appointments) {
-    if (appointment.worker_id !== worker.id || appointment.id === excludedAppointmentId) continue;
-    if (appointment.status === 'cancelled') continue;
-    const lastDay = getDayNumber(appointment.end - 1, timeZone);
-    for (let day = getDayNumber(appointment.start, timeZone); day <= lastDay; day += 1) {
-      const dayAppointments = appointmentsByDay.get(day);
-      if (dayAppointments) dayAppointments.push(appointment);
-      else appointmentsByDay.set(day, [appointment]);
-    }
+/** For each of the `dayCount` dates from `firstDate`, the `rows` that overlap it. */
+function groupByDate<Row extends Interval>(
+  rows: readonly Row[],
+  firstDate: string,
+  dayCount: number,
+  timeZone: string,
+): Row[][] {
+  const firstMidnight = toUtcMidnight(firstDate);
+  const getDateIndex = (instant: number): number =>
+    Math.floor((toWallClock(instant, timeZone) - firstMidnight) / DAY_MS);
+  const groups = Array.from({ length: dayCount }, (): Row[] => []);
+  for (const row of rows) {
+    const lastIndex = Math.min(getDateIndex(row.end - 1), dayCount - 1);
+    for (let index = Math.max(getDateIndex(row.start), 0); index <= lastIndex; index += 1) groups[index]?.push(row);
   }
-  return appointmentsByDay;
-}
-
-function getDayNumber(instant: number, timeZone: string): number {
-  return Math.floor(toWallClock(instant, timeZone) / DAY_MS);
+  return groups;
 }
 
 /** Groups `availability` by date. Listing slots and checking one slot both start from this result. */
 export function listWorkerDays(availability: Availability, firstDate: string, dayCount: number): WorkerDay[] {
-  const { worker, timeZone } = availability;
+  const { worker, timeZone, excludedAppointmentId } = availability;
   const absences = availability.absences.filter((absence) => absence.worker_id === worker.id);
   const blocks = availability.timeBlocks.filter((block) => isBlockForWorker(block, worker.id));
-  const appointmentsByDay = indexAppointmentsByDay(availability);
+  const countedAppointments = availability.appointments.filter(
+    (item) => item.worker_id === worker.id && item.id !== excludedAppointmentId && item.status !== 'cancelled',
+  );
+  const blocksByDate = groupByDate(blocks, firstDate, dayCount, timeZone);
+  const appointmentsByDate = groupByDate(countedAppointments, firstDate, dayCount, timeZone);
 
-  return listDates(firstDate, dayCount).map((date) => {
+  return listDates(firstDate, dayCount).map((date, index) => {
     const bounds = getDatesInterval(date, date, timeZone);
-    const appointments = appointmentsByDay.get(getDayNumber(bounds.start, timeZone)) ?? [];
-    const bookedCount = appointments.filter((appointment) => appointment.start >= bounds.start).length;
+    const appointments = appointmentsByDate[index] ?? [];
     return {
       date,
       bounds,
       workingIntervals: listWorkingIntervals(worker.working_hours, date, timeZone),
       isAbsent: absences.some((absence) => absence.start_date <= date && date <= absence.end_date),
-      hasReachedMaximum: worker.max_per_day !== null && bookedCount >= worker.max_per_day,
-      blocks: blocks.filter((block) => isOverlapping(block, bounds)),
+      hasReachedMaximum:
+        worker.max_per_day !== null &&
+        appointments.filter((appointment) => appointment.start >= bounds.start).length >= worker.max_per_day,
+      blocks: blocksByDate[index] ?? [],
       occupied: appointments.filter((appointment) => isActiveStatus(appointment.status)),
     };
   });

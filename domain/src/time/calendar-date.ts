@@ -22,8 +22,14 @@ export function toUtcMidnight(date: string): number {
   return Date.parse(date);
 }
 
+export function padTwoDigits(value: number): string {
+  return String(value).padStart(2, '0');
+}
+
 export function toUtcDate(instant: number): string {
-  return new Date(instant).toISOString().slice(0, 10);
+  // Several times faster than toISOString, which matters when slots are listed for many dates.
+  const date = new Date(instant);
+  return `${date.getUTCFullYear()}-${padTwoDigits(date.getUTCMonth() + 1)}-${padTwoDigits(date.getUTCDate())}`;
 }
 
 export function addDays(date: string, dayCount: number): string {
@@ -36,7 +42,8 @@ export function countDaysBetween(fromDate: string, toDate: string): number {
 }
 
 export function listDates(firstDate: string, dayCount: number): string[] {
-  return Array.from({ length: dayCount }, (_, index) => addDays(firstDate, index));
+  const firstMidnight = toUtcMidnight(firstDate);
+  return Array.from({ length: dayCount }, (_, index) => toUtcDate(firstMidnight + index * DAY_MS));
 }
 
 export function getWeekday(date: string): number {

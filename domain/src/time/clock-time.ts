@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { padTwoDigits } from './calendar-date';
 
 export const SLOT_STEP_MIN = 15;
 
@@ -10,5 +11,5 @@ export function parseClockTime(clockTime: string): number {
 }
 
 export function toClockTime(minuteOfDay: number): string {
-  return [Math.floor(minuteOfDay / 60), minuteOfDay % 60].map((part) => String(part).padStart(2, '0')).join(':');
+  return [Math.floor(minuteOfDay / 60), minuteOfDay % 60].map(padTwoDigits).join(':');
 }

@@ -5,18 +5,33 @@ import { createIssue } from '../platform/field-schemas';
 import { DAY_MS, MINUTE_MS, MINUTES_PER_DAY, toUtcDate, toUtcMidnight } from './calendar-date';
 import type { Interval } from './interval';
 
-const zonesByName = new Map<string, moment.MomentZone>();
-
-function getZone(timeZone: string): moment.MomentZone {
-  const zone = zonesByName.get(timeZone) ?? moment.tz.zone(timeZone);
-  if (zone === null) throw new RangeError(`timeZone must be an IANA zone name, received ${timeZone}`);
-  zonesByName.set(timeZone, zone);
-  return zone;
+/** A range in which `timeZone` has one offset from UTC. */
+interface OffsetPeriod extends Interval {
+  timeZone: string;
+  offsetMs: number;
 }
+
+function findOffsetPeriod(instant: number, timeZone: string): OffsetPeriod {
+  const zone = moment.tz.zone(timeZone);
+  if (zone === null) throw new RangeError(`timeZone must be an IANA zone name, received ${timeZone}`);
+  const index = zone.untils.findIndex((until) => instant < until);
+  return {
+    timeZone,
+    start: zone.untils[index - 1] ?? -Infinity,
+    end: zone.untils[index] ?? Infinity,
+    offsetMs: -zone.utcOffset(instant) * MINUTE_MS,
+  };
+}
+
+// Consecutive conversions nearly always fall in the same period, so the last one is kept.
+let lastPeriod: OffsetPeriod | undefined;
 
 /** Milliseconds that the wall clock is ahead of UTC at `instant`. */
 export function getUtcOffsetMs(instant: number, timeZone: string): number {
-  return -getZone(timeZone).utcOffset(instant) * MINUTE_MS;
+  if (lastPeriod?.timeZone !== timeZone || !(lastPeriod.start <= instant && instant < lastPeriod.end)) {
+    lastPeriod = findOffsetPeriod(instant, timeZone);
+  }
+  return lastPeriod.offsetMs;
 }
 
 /** `instant` shifted so that its UTC fields read as the wall clock in `timeZone`. */
