@@ -8,6 +8,7 @@ import {
   useRetryMessageMutation,
 } from '../../api/failed-messages';
 import { useFormatter } from '../../hooks/use-formatter';
+import { joinDetails } from '../../i18n/join-details';
 import { openSmsComposer } from '../../services/contact-links';
 import { SPACING } from '../../theme';
 import { askConfirmation, Button, Card, IconButton, ListRow, Row, showToast } from '../ui';
@@ -57,7 +58,7 @@ export function FailedMessageCard({ message, isOutdated = false, onResolved }: F
         icon="warning-outline"
         tone="warning"
         title={t(`notifications.failed.${kind}`)}
-        subtitle={`${channelNames} · ${cause}`}
+        subtitle={joinDetails(channelNames, cause)}
         maxLineCount={0}
         action={
           <IconButton

@@ -9,6 +9,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../hooks/use-formatter';
 import { useMember } from '../../hooks/use-shop';
+import { joinDetails } from '../../i18n/join-details';
 import { ListRow, type IconName } from '../ui';
 import { useInstantFormatter } from './use-instant-formatter';
 
@@ -58,7 +59,7 @@ export function EventRow({ event }: { event: AppointmentEvent }): ReactNode {
   const details = useEventDetails(event);
   const { kind, actor, after } = event;
   const memberName = actor?.user_id === userId ? t('notifications.history.byYou') : actor?.email;
-  const attribution = `${formatInstant(event.created_at)} · ${memberName ?? t('notifications.history.byCustomer')}`;
+  const attribution = joinDetails(formatInstant(event.created_at), memberName ?? t('notifications.history.byCustomer'));
   const isStatusChange = kind === 'status_changed';
 
   return (
@@ -79,7 +80,7 @@ export function MessageLogRow({ log }: { log: NotificationLog }): ReactNode {
   const lines = [
     error && t(`notifications.errors.${error}`),
     resolution && t(`notifications.resolutions.${resolution}`),
-    `${formatInstant(log.created_at)} · ${t(`notifications.channels.${channel}`)}`,
+    joinDetails(formatInstant(log.created_at), t(`notifications.channels.${channel}`)),
   ];
   return (
     <ListRow

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormatter } from '../../hooks/use-formatter';
+import { joinDetails } from '../../i18n/join-details';
 import { createThemedStyles, RADIUS } from '../../theme';
 import { AppointmentDetailSheet } from '../appointment/AppointmentDetailSheet';
 import { Column, ListRow, openSheet, Sheet, Text, useCloseSheet, type ListRowProps } from '../ui';
@@ -42,15 +43,14 @@ function useRowContent(notification: Notification): RowContent {
   const { formatInstant, formatSlot } = useInstantFormatter();
   if ('channels' in notification) {
     const { kind, customer_name, start } = notification;
-    const subtitle = start === null ? customer_name : `${customer_name} · ${formatInstant(start)}`;
+    const subtitle = start === null ? customer_name : `${customer_name}\n${formatInstant(start)}`;
     return { icon: 'warning-outline', tone: 'warning', title: t(`notifications.failed.${kind}`), subtitle };
   }
   const { kind, customer_name, appointment_count: count } = notification;
   const lines = [customer_name ?? t('common.walkIn'), formatSlot(notification)];
-  const title = t(`notifications.alerts.${kind}`);
   return {
     ...ALERT_APPEARANCES[kind],
-    title: count > 1 ? `${title} · ${t('notifications.appointmentCount', { count })}` : title,
+    title: joinDetails(t(`notifications.alerts.${kind}`), count > 1 && t('notifications.appointmentCount', { count })),
     subtitle: lines.join('\n'),
   };
 }

@@ -1,0 +1,87 @@
+import { handleMoveAppointments } from '@chairday/backend/src/appointments/move-appointments';
+import {
+  createHandlerContext,
+  createLiveBookableShop,
+  createLiveTestShop,
+  createTestAppointment,
+  createTestCustomer,
+  createTestEmail,
+  createTestId,
+  createTestMember,
+  createTestWorker,
+  getShopInstant,
+  listDocuments,
+  setRecipientRejected,
+  waitUntil,
+  type BookableShop,
+} from '@chairday/backend/test/support';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@chairday/domain';
+import type { AppPage } from '../../browser/open-app';
+import type { Scenario } from '../scenario';
+
+async function waitForLogCount(testShop: BookableShop, logCount: number): Promise<void> {
+  await waitUntil(async () => (await listDocuments(testShop, 'notification_logs')).length >= logCount);
+}
+
+/** Jonas booked online and got his confirmation. A manager then moved him, and that SMS failed. */
+async function seedFailedMove(testShop: BookableShop): Promise<void> {
+  const customer = await createTestCustomer(testShop, { ...testShop.customer, email: createTestEmail() });
+  const lena = await createTestWorker(testShop, { name: 'Lena' });
+  const caller = await createTestMember(testShop, 'manager');
+  const start = getShopInstant(testShop, '15:00', 1);
+  const { id, version } = await createTestAppointment(testShop, { start, source: 'guest', now: Date.now() - HOUR_MS });
+  await waitForLogCount(testShop, 2);
+  await setRecipientRejected(customer.phone ?? '', true);
+  await handleMoveAppointments(createHandlerContext(testShop, { caller }), {
+    change_id: createTestId(),
+    moves: [{ appointment_id: id, expected_version: version, worker_id: lena.id, start: start + HOUR_MS }],
+    overrides: [],
+  });
+  await waitForLogCount(testShop, 4);
+}
+
+async function seedAlerts(testShop: BookableShop): Promise<void> {
+  const bookings = [
+    { name: 'Leo Marin', clockTime: '12:00', ageMs: 12 * MINUTE_MS, status: 'pending' },
+    { name: 'Maximiliane von Hohenberg-Lichtenstein', clockTime: '13:00', ageMs: 3 * HOUR_MS, status: 'confirmed' },
+    { name: 'Sam Price', clockTime: '14:00', ageMs: DAY_MS, status: 'cancelled' },
+  ] as const;
+  for (const { name, clockTime, ageMs, status } of bookings) {
+    const customer = await createTestCustomer(testShop, { name, phone: null });
+    const start = getShopInstant(testShop, clockTime, 2);
+    await createTestAppointment(testShop, { customer, start, status, source: 'guest', now: Date.now() - ageMs });
+  }
+}
+
+async function createNotifiedShop(): Promise<BookableShop> {
+  const testShop = await createLiveBookableShop({ name: 'Northside Barbers', created_at: Date.now() - 2 * HOUR_MS });
+  await seedAlerts(testShop);
+  await seedFailedMove(testShop);
+  return testShop;
+}
+
+async function openNotifications(app: AppPage): Promise<void> {
+  await app.press('button', /^Notifications/);
+}
+
+async function openFailedMessage(app: AppPage): Promise<void> {
+  await openNotifications(app);
+  await app.press('button', /Change notice not sent/);
+  await app.find('button', 'Send from this phone').waitFor();
+}
+
+export const scenarios: Scenario[] = [
+  { name: 'bell', createShop: createNotifiedShop },
+  { name: 'list', isMain: true, createShop: createNotifiedShop, run: openNotifications },
+  { name: 'empty', collections: ['member_alerts'], createShop: createLiveTestShop, run: openNotifications },
+  { name: 'failed-message', isMain: true, createShop: createNotifiedShop, run: openFailedMessage },
+  {
+    name: 'history',
+    isMain: true,
+    createShop: createNotifiedShop,
+    run: async (app) => {
+      await openFailedMessage(app);
+      await app.press('button', /see history/);
+    },
+  },
+];
