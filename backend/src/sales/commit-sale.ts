@@ -34,7 +34,7 @@ export function assertSaleVersion(sale: Sale, expectedVersion: number | null): v
   if (sale.voided) throw new Refusal('sale_voided', `Sale ${sale.id} is voided`);
   if (sale.version !== expectedVersion) {
     const message = `expected_version is ${expectedVersion}, but sale ${sale.id} has version ${sale.version}`;
-    throw new Refusal('outdated_copy', message, { sale });
+    throw new Refusal('outdated_copy', message, { sale_id: sale.id });
   }
 }
 

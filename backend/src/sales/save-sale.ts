@@ -78,7 +78,9 @@ async function planAppointmentPayment(
   if (appointment_id === null) return null;
   const before = getRequiredData(await transaction.get(getShopCollection(context, 'appointments').doc(appointment_id)));
   if (before.sale_id !== null && before.sale_id !== sale_id) {
-    throw new Refusal('already_paid', `Appointment ${appointment_id} already has sale ${before.sale_id}`);
+    throw new Refusal('already_paid', `Appointment ${appointment_id} already has sale ${before.sale_id}`, {
+      sale_id: before.sale_id,
+    });
   }
   const completed =
     before.status === 'completed' ? before : (await planStatusChange(transaction, context, before, 'completed')).after;

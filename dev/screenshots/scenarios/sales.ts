@@ -74,7 +74,7 @@ export const scenarios: Scenario[] = [
     },
   },
   {
-    name: 'checkout-failed',
+    name: 'checkout-unreachable',
     createShop,
     run: async (app) => {
       await app.network.failCalls('saveSale');

@@ -58,6 +58,7 @@ export function createMoneyFormatter(currency: string, locale: string): (amountM
   const fractionFormat = createFormat(decimals);
   return (amountMinor) => {
     const amount = amountMinor / 10 ** decimals;
-    return (Number.isInteger(amount) ? wholeFormat : fractionFormat).format(amount);
+    // French groups digits with a narrow no-break space, which is too thin to see in the app's typeface.
+    return (Number.isInteger(amount) ? wholeFormat : fractionFormat).format(amount).replace(/\u202f/g, '\u00a0');
   };
 }

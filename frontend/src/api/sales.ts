@@ -22,15 +22,12 @@ export function useSaleQuery(saleId: string | null): UseQueryResult<Sale> {
   });
 }
 
-/** The sales of `date`, voided ones included, newest first. */
+/** The sales of `date`, voided ones included. */
 export function useDaySalesQuery(date: string): UseQueryResult<Sale[]> {
   const scope = useShopScope();
   return useQuery({
     queryKey: getShopQueryKey(scope, 'sales', 'date', date),
-    queryFn: async () => {
-      const sales = await readDocuments(scope, 'sales', [where('date', '==', date)]);
-      return sales.sort((first, second) => second.created_at - first.created_at);
-    },
+    queryFn: () => readDocuments(scope, 'sales', [where('date', '==', date)]),
   });
 }
 

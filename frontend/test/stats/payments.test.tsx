@@ -65,6 +65,19 @@ test('a voided payment stays in the list and is marked', async () => {
   expect(await screen.findByText(/Cash · Voided$/)).toBeOnTheScreen();
 });
 
+test('saving a payment that another device has recorded shows the stored one', async () => {
+  const { testShop, appointment } = await createCheckout();
+  const app = await renderApp({ testShop });
+  await app.press('tab', 'Stats');
+  await app.press('button', 'Payments');
+  await app.press('button', /Jonas Weber/);
+  await recordTestSale(testShop, { appointment_id: appointment.id, tip_minor: 700 });
+
+  await app.press('button', 'Save payment');
+
+  expect(await screen.findByText('€25 plus €7 tip')).toBeOnTheScreen();
+});
+
 test('a product sold on another device appears in Stats without a refresh', async () => {
   const { testShop, products } = await createCheckout();
   const app = await renderApp({ testShop });

@@ -1,11 +1,31 @@
-import { getProductsTotal, getSaleTotal, paymentMethodSchema, type Appointment, type Sale } from '@chairday/domain';
+import {
+  getProductsTotal,
+  getSaleTotal,
+  isRefusal,
+  paymentMethodSchema,
+  type Appointment,
+  type Sale,
+} from '@chairday/domain';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { createId } from '../../api/create-id';
 import { useSaveSaleMutation } from '../../api/sales';
 import { useFormatter } from '../../hooks/use-formatter';
+import { SPACING } from '../../theme';
 import { DisplayAmount } from '../stats/DisplayAmount';
-import { Button, Column, playHaptic, Section, SegmentedControl, Sheet, showToast, Text, useCloseSheet } from '../ui';
+import {
+  Button,
+  Column,
+  playHaptic,
+  Row,
+  Section,
+  SegmentedControl,
+  Sheet,
+  showToast,
+  Text,
+  useCloseSheet,
+} from '../ui';
 import { NextVisitOffer } from './NextVisitOffer';
 import { createSaleDraft, getFullPrice, type SaleDraft } from './sale-draft';
 import { SaleHistory } from './SaleHistory';
@@ -34,9 +54,11 @@ interface PaymentFormProps {
   appointment: Appointment | null;
   /** The sale to correct, or null to record one. */
   sale: Sale | null;
+  /** Called when a save is refused because the sale `saleId` is already stored with other values. */
+  onConflict: (saleId: string) => void;
 }
 
-export function PaymentForm({ title, appointment, sale }: PaymentFormProps): ReactNode {
+export function PaymentForm({ title, appointment, sale, onConflict }: PaymentFormProps): ReactNode {
   const { t } = useTranslation();
   const { formatMoney } = useFormatter();
   const close = useCloseSheet();
@@ -60,24 +82,28 @@ export function PaymentForm({ title, appointment, sale }: PaymentFormProps): Rea
     setChangeId(createId());
   }
 
-  function submitDraft(): void {
-    saveSale.mutate({
-      ...draft,
-      change_id: changeId,
-      sale_id: saleId,
-      expected_version: sale?.version ?? null,
-      appointment_id: appointment?.id ?? null,
-    });
+  function reportConflict(error: Error): void {
+    const storedSaleId = isRefusal(error, 'already_paid', 'outdated_copy') ? error.details.sale_id : null;
+    if (typeof storedSaleId === 'string') onConflict(storedSaleId);
   }
 
-  const saveButton = (
-    <Button
-      label={t(sale ? 'sales.saveCorrection' : 'sales.save')}
-      isLoading={saveSale.isPending}
-      isDisabled={!hasLines || (sale !== null && !isDirty)}
-      requiresConnection
-      onPress={submitDraft}
-    />
+  function submitDraft(): void {
+    const ids = { change_id: changeId, sale_id: saleId, appointment_id: appointment?.id ?? null };
+    saveSale.mutate({ ...draft, ...ids, expected_version: sale?.version ?? null }, { onError: reportConflict });
+  }
+
+  const footer = (
+    <Row align="stretch">
+      {sale && <VoidSaleButton sale={sale} style={styles.button} />}
+      <Button
+        label={t(sale ? 'sales.saveCorrection' : 'sales.save')}
+        isLoading={saveSale.isPending}
+        isDisabled={!hasLines || (sale !== null && !isDirty)}
+        requiresConnection
+        style={styles.button}
+        onPress={submitDraft}
+      />
+    </Row>
   );
 
   return (
@@ -85,7 +111,7 @@ export function PaymentForm({ title, appointment, sale }: PaymentFormProps): Rea
       title={title}
       hasUnsavedChanges={isDirty}
       toolbar={<PaymentTotal billMinor={billMinor} tipMinor={draft.tip_minor} />}
-      footer={saveButton}
+      footer={footer}
     >
       <SaleLines appointment={appointment} draft={draft} isDirty={isDirty} onChange={changeDraft} />
       {appointment ? (
@@ -107,7 +133,8 @@ export function PaymentForm({ title, appointment, sale }: PaymentFormProps): Rea
       </Section>
       {sale === null && appointment && <NextVisitOffer appointment={appointment} />}
       {sale && <SaleHistory sale={sale} />}
-      {sale && <VoidSaleButton sale={sale} />}
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ button: { flex: 1, paddingHorizontal: SPACING.sm } });

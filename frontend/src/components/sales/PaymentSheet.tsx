@@ -1,5 +1,5 @@
 import type { Appointment } from '@chairday/domain';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSaleQuery } from '../../api/sales';
 import { useWorkersQuery } from '../../api/workers';
@@ -11,7 +11,7 @@ interface PaymentSheetProps {
   /** Null sells products alone. */
   appointment: Appointment | null;
   /** The sale to correct or void. The default is the appointment's own. */
-  saleId?: string | null;
+  saleId?: string;
 }
 
 function usePaymentTitle(appointment: Appointment | null): string {
@@ -22,16 +22,17 @@ function usePaymentTitle(appointment: Appointment | null): string {
   return worker ? t('sales.titleWithWorker', { customer, worker: worker.name }) : customer;
 }
 
-export function PaymentSheet({ appointment, saleId = appointment?.sale_id ?? null }: PaymentSheetProps): ReactNode {
+export function PaymentSheet({ appointment, saleId: initialSaleId }: PaymentSheetProps): ReactNode {
   const { t } = useTranslation();
   const title = usePaymentTitle(appointment);
+  const [saleId, setSaleId] = useState(initialSaleId ?? appointment?.sale_id ?? null);
   const saleQuery = useSaleQuery(saleId);
   const sale = saleQuery.data;
+  const formProps = { title, appointment, onConflict: setSaleId };
 
-  if (saleId === null) return <PaymentForm title={title} appointment={appointment} sale={null} />;
+  if (saleId === null) return <PaymentForm {...formProps} sale={null} />;
   // The key makes the form show the current values after another device has changed the sale.
-  if (sale && !sale.voided)
-    return <PaymentForm key={sale.version} title={title} appointment={appointment} sale={sale} />;
+  if (sale && !sale.voided) return <PaymentForm key={sale.version} {...formProps} sale={sale} />;
   return (
     <Sheet title={title}>
       <QueryContent query={saleQuery}>

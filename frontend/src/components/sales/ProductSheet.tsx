@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useProductsQuery } from '../../api/catalog';
 import { useFormatter } from '../../hooks/use-formatter';
+import { joinDetails } from '../../i18n/join-details';
 import { useShopNavigation } from '../../navigation/routes';
 import { closeAllSheets, EmptyState, OptionSheet, QueryContent, Sheet } from '../ui';
 
@@ -33,7 +34,7 @@ export function ProductSheet({ canOpenCatalog, onSelect }: ProductSheetProps): R
     const options = products.map(({ id, name, price_minor, stock_note }) => ({
       value: id,
       title: name,
-      subtitle: [formatMoney(price_minor), stock_note].filter(Boolean).join(' · '),
+      subtitle: joinDetails(formatMoney(price_minor), stock_note),
     }));
     return <OptionSheet title={t('sales.addProduct')} options={options} onSelect={selectProduct} />;
   }

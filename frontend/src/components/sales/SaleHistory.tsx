@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useToday } from '../../hooks/use-clock';
 import { useFormatter } from '../../hooks/use-formatter';
 import { useShop } from '../../hooks/use-shop';
+import { joinDetails } from '../../i18n/join-details';
 import { ListCard, ListRow, Section, type IconName } from '../ui';
 
 const EVENT_ICONS: Record<SaleEvent['kind'], IconName> = {
@@ -22,13 +23,14 @@ export function SaleHistory({ sale }: { sale: Sale }): ReactNode {
       <ListCard>
         {[...sale.history].reverse().map(({ change_id, kind, total_minor, method, actor_email, created_at }) => {
           const time = `${formatDay(toDate(created_at, timezone), today)} ${formatTime(created_at)}`;
+          const details = joinDetails(formatMoney(total_minor), t(`sales.methods.${method}`), time);
           return (
             <ListRow
               key={change_id}
               icon={EVENT_ICONS[kind]}
               tone={kind === 'payment_voided' ? 'danger' : 'neutral'}
               title={t(`sales.events.${kind}`)}
-              subtitle={`${formatMoney(total_minor)} · ${t(`sales.methods.${method}`)} · ${time}\n${actor_email}`}
+              subtitle={`${details}\n${actor_email}`}
               maxLineCount={0}
             />
           );

@@ -3,9 +3,9 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { createId } from '../../api/create-id';
 import { useVoidSaleMutation } from '../../api/sales';
-import { askConfirmation, Button, showToast, useCloseSheet } from '../ui';
+import { askConfirmation, Button, showToast, useCloseSheet, type ButtonProps } from '../ui';
 
-export function VoidSaleButton({ sale }: { sale: Sale }): ReactNode {
+export function VoidSaleButton({ sale, style }: { sale: Sale } & Pick<ButtonProps, 'style'>): ReactNode {
   const { t } = useTranslation();
   const close = useCloseSheet();
   const voidSale = useVoidSaleMutation(() => {
@@ -31,6 +31,7 @@ export function VoidSaleButton({ sale }: { sale: Sale }): ReactNode {
       label={t('sales.void.action')}
       isLoading={voidSale.isPending}
       requiresConnection
+      style={style}
       onPress={askToVoid}
     />
   );

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormatter } from '../../hooks/use-formatter';
+import { joinDetails } from '../../i18n/join-details';
 import { useIsRtl } from '../../i18n/language-context';
 import { SPACING } from '../../theme';
 import { Card, Column, Row, Text } from '../ui';
@@ -26,7 +27,7 @@ export function BusiestHoursCard({ hours, counts, rows }: HourlyBookings): React
   const hourIndex = touchedHourIndex ?? findPeakIndex(counts);
 
   const formatHour = (index: number): string => formatter.formatMinuteOfDay((hours[index] ?? 0) * 60);
-  const describeCount = (label: string, count = 0): string => `${label} · ${t('stats.bookingCount', { count })}`;
+  const describeCount = (label: string, count = 0): string => joinDetails(label, t('stats.bookingCount', { count }));
 
   function describeCell(cell: HeatmapCell, style: 'weekday' | 'weekdayShort'): string {
     const row = rows[cell.rowIndex];

@@ -9,14 +9,9 @@ import { Icon, openSheet, Row, Text, Touchable } from '../ui';
 import { formatPeriod } from './format-period';
 
 const HEIGHT = 36;
-const ARROW_WIDTH = 28;
-const SLOP = (MIN_TOUCH_SIZE - HEIGHT) / 2;
-const ARROW_SLOP = {
-  top: SLOP,
-  bottom: SLOP,
-  left: (MIN_TOUCH_SIZE - ARROW_WIDTH) / 2,
-  right: (MIN_TOUCH_SIZE - ARROW_WIDTH) / 2,
-};
+const VERTICAL_SLOP = { top: (MIN_TOUCH_SIZE - HEIGHT) / 2, bottom: (MIN_TOUCH_SIZE - HEIGHT) / 2 };
+/** An arrow's touch target overlaps the label by this much, so that it is 44 points wide and leaves room for text. */
+const ARROW_OVERLAP = 16;
 
 interface PeriodStepperProps {
   period: Period;
@@ -34,15 +29,15 @@ export function PeriodStepper({ period, onSelectDate }: PeriodStepperProps): Rea
     <Row gap="none" style={styles.stepper}>
       <Touchable
         aria-label={t(`stats.previousPeriod.${period.unit}`)}
-        hitSlop={ARROW_SLOP}
+        hitSlop={VERTICAL_SLOP}
         onPress={() => onSelectDate(addDays(period.firstDate, -1))}
-        style={styles.arrow}
+        style={[styles.arrow, styles.previous]}
       >
         <Icon name="chevron-back" size={16} />
       </Touchable>
       <Touchable
         aria-label={t('stats.pickPeriod', { period: label })}
-        hitSlop={{ top: SLOP, bottom: SLOP }}
+        hitSlop={VERTICAL_SLOP}
         onPress={() => openSheet(<CalendarSheet date={period.firstDate} maxDate={today} onSelect={onSelectDate} />)}
         style={styles.period}
       >
@@ -52,10 +47,10 @@ export function PeriodStepper({ period, onSelectDate }: PeriodStepperProps): Rea
       </Touchable>
       <Touchable
         aria-label={t(`stats.nextPeriod.${period.unit}`)}
-        hitSlop={ARROW_SLOP}
+        hitSlop={VERTICAL_SLOP}
         isDisabled={period.lastDate >= today}
         onPress={() => onSelectDate(addDays(period.lastDate, 1))}
-        style={styles.arrow}
+        style={[styles.arrow, styles.next]}
       >
         <Icon name="chevron-forward" size={16} />
       </Touchable>
@@ -65,7 +60,9 @@ export function PeriodStepper({ period, onSelectDate }: PeriodStepperProps): Rea
 
 const useStyles = createThemedStyles((colors) => ({
   stepper: { borderRadius: RADIUS.full, borderWidth: 1, borderColor: colors.divider, backgroundColor: colors.surface },
-  arrow: { width: ARROW_WIDTH, height: HEIGHT, alignItems: 'center', justifyContent: 'center' },
+  arrow: { width: MIN_TOUCH_SIZE, height: HEIGHT, alignItems: 'center', justifyContent: 'center', zIndex: 1 },
+  previous: { paddingEnd: ARROW_OVERLAP, marginEnd: -ARROW_OVERLAP },
+  next: { paddingStart: ARROW_OVERLAP, marginStart: -ARROW_OVERLAP },
   period: { flex: 1, minHeight: HEIGHT, justifyContent: 'center' },
-  label: { fontSize: 14, lineHeight: 18 },
+  label: { fontSize: 14, lineHeight: 17 },
 }));

@@ -13,6 +13,7 @@ import {
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../hooks/use-formatter';
+import { joinDetails } from '../../i18n/join-details';
 import { useShopNavigation } from '../../navigation/routes';
 import { EmptyState } from '../ui';
 import { BookingRates } from './BookingRates';
@@ -70,7 +71,7 @@ export function StatsReport({ query, schedule, services, links }: StatsReportPro
         {...trendProps}
         title={t('stats.revenue')}
         total={totals.revenue_minor}
-        detail={`${completed} · ${averageTicket}`}
+        detail={joinDetails(completed, averageTicket)}
         footnote={totals.products_minor + totals.tip_minor > 0 ? extras : undefined}
         change={revenue}
         getValue={(point) => (point.isUpcoming ? null : point.revenueMinor)}
@@ -84,7 +85,7 @@ export function StatsReport({ query, schedule, services, links }: StatsReportPro
         {...trendProps}
         title={t('stats.bookings')}
         total={totals.booking_count}
-        detail={isInProgress ? `${progress} · ${cancelled}` : cancelled}
+        detail={joinDetails(isInProgress && progress, cancelled)}
         change={bookings}
         getValue={(point) => point.bookingCount}
         formatValue={String}

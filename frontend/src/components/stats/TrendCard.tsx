@@ -1,10 +1,11 @@
 import type { Change, PeriodUnit, Trend, TrendPoint } from '@chairday/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 import { useFormatter } from '../../hooks/use-formatter';
-import { useColors } from '../../theme';
+import { joinDetails } from '../../i18n/join-details';
+import { SPACING, useColors } from '../../theme';
 import { Badge, Card, Column, Row, Text } from '../ui';
 import { formatAxisHour } from './chart-layout';
 import { DisplayAmount } from './DisplayAmount';
@@ -65,7 +66,7 @@ export function TrendCard(props: TrendCardProps): ReactNode {
   const pointTexts = trend.points.map((point) => {
     const label =
       point.hour === null ? formatter.formatDate(point.date, 'medium') : formatter.formatMinuteOfDay(point.hour * 60);
-    return `${label} · ${formatValue(getValue(point) ?? 0)}`;
+    return joinDetails(label, formatValue(getValue(point) ?? 0));
   });
   const period = t(`stats.previousPeriod.${unit}`);
   const previous = formatValue(change.previous);
@@ -78,16 +79,16 @@ export function TrendCard(props: TrendCardProps): ReactNode {
 
   return (
     <Card>
-      <Text variant="label" color="textSecondary" role="heading">
-        {title}
-      </Text>
-      <Row justify="space-between" wraps>
-        <DisplayAmount
-          value={formatValue(total)}
-          aria-label={t('stats.labelledValue', { label: title, value: formatValue(total) })}
-        />
+      <Row justify="space-between" style={styles.header}>
+        <Text variant="label" color="textSecondary" role="heading">
+          {title}
+        </Text>
         {change.percent !== null && <ChangeBadge percent={change.percent} />}
       </Row>
+      <DisplayAmount
+        value={formatValue(total)}
+        aria-label={t('stats.labelledValue', { label: title, value: formatValue(total) })}
+      />
       <Column gap="xs">
         <Text variant="secondary" color="textSecondary">
           {detail}
@@ -117,3 +118,5 @@ export function TrendCard(props: TrendCardProps): ReactNode {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ header: { minHeight: 26, marginVertical: -SPACING.xs } });

@@ -14,7 +14,7 @@ export const sales = {
   decrease: 'One less {{name}}',
   noProducts: {
     title: 'No products on sale',
-    message: 'Add products to the catalog to sell them here.',
+    message: 'Add them to the catalog first.',
     action: 'Open the catalog',
   },
   discount: 'Discount',
@@ -35,7 +35,7 @@ export const sales = {
     action: 'Void payment',
     title: 'Void this payment?',
     message:
-      'It leaves the day’s totals and the worker’s earnings, with its tip and discount. It stays in the history.',
+      'The payment, its tip and its discount no longer count in the totals and earnings. It stays in the history.',
     keep: 'Keep payment',
   },
   history: 'History',

@@ -22,7 +22,7 @@ export const stats = {
   inactiveWorker: 'No longer on the team',
   empty: {
     title: 'No bookings in this period',
-    message: 'Figures appear here as soon as someone books.',
+    message: 'Figures appear with the first booking.',
     action: 'Open the schedule',
   },
   percent: '{{percent}}%',

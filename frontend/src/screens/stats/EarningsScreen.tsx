@@ -30,6 +30,7 @@ import {
 import { useToday } from '../../hooks/use-clock';
 import { useFormatter } from '../../hooks/use-formatter';
 import { useShop } from '../../hooks/use-shop';
+import { useShopNavigation } from '../../navigation/routes';
 import { useServices } from '../../services/app-services';
 
 const RANGE_KINDS = ['week', 'month', 'custom'] as const;
@@ -76,6 +77,7 @@ function ExportButton({ earnings, range }: { earnings: WorkerEarnings<Worker>[];
 export function EarningsScreen(): ReactNode {
   const { t } = useTranslation();
   const { week_start } = useShop();
+  const navigation = useShopNavigation();
   const [unit, setUnit] = useState<'week' | 'month'>('month');
   const [date, setDate] = useState(useToday());
   const [customRange, setCustomRange] = useState<DateRange | null>(null);
@@ -122,6 +124,10 @@ export function EarningsScreen(): ReactNode {
               illustration="receipt"
               title={t('stats.earnings.emptyTitle')}
               message={t('stats.earnings.emptyMessage')}
+              action={{
+                label: t('stats.empty.action'),
+                onPress: () => navigation.popTo('Tabs', { screen: 'Schedule' }),
+              }}
             />
           )
         }

@@ -6,19 +6,10 @@ import { useDaySalesQuery } from '../../api/sales';
 import { useDailyStatsQuery } from '../../api/stats';
 import { DayTotals } from '../../components/sales/DayTotals';
 import { PaymentSheet } from '../../components/sales/PaymentSheet';
-import { SaleRow, UnpaidRow } from '../../components/sales/SaleRows';
+import { RecordedSales, UnpaidAppointments } from '../../components/sales/SaleLists';
 import { PeriodStepper } from '../../components/stats/PeriodStepper';
 import { ReportSkeleton } from '../../components/stats/ReportSkeleton';
-import {
-  Button,
-  combineQueries,
-  EmptyState,
-  ListCard,
-  openSheet,
-  QueryContent,
-  Screen,
-  Section,
-} from '../../components/ui';
+import { Button, combineQueries, EmptyState, openSheet, QueryContent, Screen } from '../../components/ui';
 import { useToday } from '../../hooks/use-clock';
 import { useShop } from '../../hooks/use-shop';
 import type { ShopScreenProps } from '../../navigation/routes';
@@ -40,28 +31,8 @@ function DayPaymentsContent({ days: [day], sales, appointments }: DayPaymentsCon
   return (
     <>
       {day && <DayTotals {...day.payments} />}
-      {unpaid.length > 0 && (
-        <Section title={t('sales.day.unpaid')}>
-          <ListCard>
-            {unpaid.map((appointment) => (
-              <UnpaidRow key={appointment.id} appointment={appointment} />
-            ))}
-          </ListCard>
-        </Section>
-      )}
-      {sales.length > 0 && (
-        <Section title={t('sales.day.recorded')}>
-          <ListCard>
-            {sales.map((sale) => (
-              <SaleRow
-                key={sale.id}
-                sale={sale}
-                appointment={appointments.find(({ id }) => id === sale.appointment_id) ?? null}
-              />
-            ))}
-          </ListCard>
-        </Section>
-      )}
+      {unpaid.length > 0 && <UnpaidAppointments appointments={unpaid} />}
+      {sales.length > 0 && <RecordedSales sales={sales} appointments={appointments} />}
     </>
   );
 }
