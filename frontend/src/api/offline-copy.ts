@@ -25,7 +25,7 @@ const entrySchema = z.object({ parameters: z.array(z.string()) });
 /** Each entry is one query: the resource and parameters of its key, and its data. */
 const offlineCopySchema = z.object({
   version: z.literal(FORMAT_VERSION),
-  visible_date: z.string().nullable(),
+  visible_date: z.string(),
   entries: z.array(
     z.discriminatedUnion('resource', [
       entrySchema.extend({ resource: z.literal('shop'), data: z.object({ shop: shopSchema, member: memberSchema }) }),
@@ -50,8 +50,8 @@ function getStorageKey({ userId, shopId }: CopyOwner): string {
   return `chairday.offline-copy/${userId}/${shopId}`;
 }
 
-function listSavedKeys(owner: CopyOwner, today: string, visibleDate: string | null): QueryKey[] {
-  const dates = new Set([today, addDays(today, 1), visibleDate ?? today]);
+function listSavedKeys(owner: CopyOwner, today: string, visibleDate: string): QueryKey[] {
+  const dates = new Set([today, addDays(today, 1), visibleDate]);
   return [
     ...(['shop', 'workers', 'services'] as const).map((resource) => getShopQueryKey(owner, resource)),
     ...['pending', 'unmarked', 'later'].map((name) => getSelectionKey(owner, name, today)),
@@ -67,10 +67,11 @@ function listSavedKeys(owner: CopyOwner, today: string, visibleDate: string | nu
 function serializeCopy(queryClient: QueryClient, owner: CopyOwner, visibleDate: string | null): string | null {
   const membership = queryClient.getQueryData<Membership>(getShopQueryKey(owner, 'shop'));
   if (membership === undefined) return null;
-  const entries = listSavedKeys(owner, toDate(Date.now(), membership.shop.timezone), visibleDate)
+  const today = toDate(Date.now(), membership.shop.timezone);
+  const entries = listSavedKeys(owner, today, visibleDate ?? today)
     .map((key) => ({ resource: key[2], parameters: key.slice(3), data: queryClient.getQueryData(key) }))
     .filter((entry) => entry.data !== undefined);
-  return JSON.stringify({ version: FORMAT_VERSION, visible_date: visibleDate, entries });
+  return JSON.stringify({ version: FORMAT_VERSION, visible_date: visibleDate ?? today, entries });
 }
 
 async function readCopy(owner: CopyOwner): Promise<z.output<typeof offlineCopySchema> | null> {

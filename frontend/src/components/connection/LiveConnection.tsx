@@ -1,3 +1,4 @@
+import { addDays } from '@chairday/domain';
 import type { ReactNode } from 'react';
 import { useAvailabilityQuery } from '../../api/availability';
 import { useDateListener, useShopSync } from '../../api/live/use-live-updates';
@@ -8,8 +9,9 @@ import { useConnectionStore } from '../../stores/connection';
 export function LiveConnection(): ReactNode {
   const today = useToday();
   const visibleDate = useConnectionStore((store) => store.visibleDate);
-  // The offline copy needs today's blocks and absences, also when the Schedule is never opened.
+  // Loaded for the offline copy, also when the Schedule is never opened. Tomorrow serves the next morning's launch.
   useAvailabilityQuery(today);
+  useAvailabilityQuery(addDays(today, 1));
   useShopSync();
   useDateListener(today);
   useDateListener(visibleDate === today ? null : visibleDate);

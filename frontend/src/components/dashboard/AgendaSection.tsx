@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useToday } from '../../hooks/use-clock';
 import { useFormatter } from '../../hooks/use-formatter';
+import { joinDetails } from '../../i18n/join-details';
 import { openAppointment } from '../schedule/open-appointment';
 import { useAppointmentText } from '../schedule/use-appointment-text';
 import { Avatar, Column, Icon, ListCard, ListRow, Row, Section, Text } from '../ui';
@@ -44,7 +45,7 @@ export function AgendaSection({ title, action, appointments, workers }: AgendaSe
           <ListRow
             key={appointment.id}
             title={getCustomerName(appointment)}
-            subtitle={`${formatServices(appointment)} · ${getWorkerName(appointment)}`}
+            subtitle={joinDetails(formatServices(appointment), getWorkerName(appointment))}
             maxLineCount={1}
             leading={
               <Row>

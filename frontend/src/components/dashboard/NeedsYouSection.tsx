@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useAppointmentActions } from '../../hooks/use-appointment-actions';
 import { useToday } from '../../hooks/use-clock';
 import { useFormatter } from '../../hooks/use-formatter';
+import { joinDetails } from '../../i18n/join-details';
 import { openAppointment } from '../schedule/open-appointment';
 import { useAppointmentText } from '../schedule/use-appointment-text';
 import { Button, ListCard, ListRow, openSheet, Section, TextButton } from '../ui';
@@ -23,11 +24,11 @@ function RequestRow({ appointment, workers }: WorkersProps & { appointment: Appo
   const { changeStatus } = useAppointmentActions();
   const today = useToday();
   const name = getCustomerName(appointment);
-  const dayPrefix = appointment.date === today ? '' : `${formatDay(appointment.date, today)} · `;
+  const day = appointment.date !== today && formatDay(appointment.date, today);
   return (
     <ListRow
       title={t('dashboard.needsYou.request', { name, time: formatTime(appointment.start) })}
-      subtitle={dayPrefix + formatServicesWithWorker(appointment)}
+      subtitle={joinDetails(day, formatServicesWithWorker(appointment))}
       onPress={() => openAppointment(appointment.id)}
       action={
         <Button

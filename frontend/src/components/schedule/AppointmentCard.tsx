@@ -43,7 +43,8 @@ export const AppointmentCard = memoByValue(function AppointmentCard(props: Appoi
   const styles = useStyles();
   const frame = getVerticalFrame(metrics, card);
   const laneWidth = (metrics.columnWidth - CARD_INSET) / card.laneCount;
-  const slop = Math.max((MIN_TOUCH_SIZE - frame.height) / 2, 0);
+  // Only downward: a later card is drawn on top, so slop above it would take presses from the earlier one.
+  const hitSlop = { bottom: Math.max(MIN_TOUCH_SIZE - frame.height, 0) };
   const label = formatList([
     appointment.customer_name ?? t('common.walkIn'),
     formatTimeRange(appointment),
@@ -57,7 +58,7 @@ export const AppointmentCard = memoByValue(function AppointmentCard(props: Appoi
     <Touchable
       aria-label={label}
       accessibilityHint={isActiveStatus(appointment.status) ? t('schedule.dragHint') : undefined}
-      hitSlop={{ top: slop, bottom: slop }}
+      hitSlop={hitSlop}
       isDisabled={isLifted}
       onPress={() => openAppointment(appointment.id)}
       style={[styles.card, frame, { start: CARD_INSET + card.laneIndex * laneWidth, width: laneWidth - CARD_INSET }]}

@@ -6,13 +6,19 @@ import { createThemedStyles, MOTION_DURATION_MS, RADIUS, SHADOWS, SPACING } from
 import { Text } from '../ui';
 import { CARD_INSET } from './AppointmentCard';
 import { CardFace } from './CardFace';
+import { memoByValue } from './memo-by-value';
 import { getVerticalFrame, toY, type TimelineMetrics } from './timeline-metrics';
 import type { CardDrag } from './use-card-drag';
 
 const SNAP_DURATION_MS = 70;
 
+interface DraggedCardProps {
+  drag: CardDrag;
+  metrics: TimelineMetrics;
+}
+
 /** The lifted copy of a card, with the start that dropping it would give. */
-export function DraggedCard({ drag, metrics }: { drag: CardDrag; metrics: TimelineMetrics }): ReactNode {
+export const DraggedCard = memoByValue(function DraggedCard({ drag, metrics }: DraggedCardProps): ReactNode {
   const { card, slot, phase } = drag;
   const styles = useStyles();
   const { formatMinuteOfDay } = useFormatter();
@@ -36,7 +42,7 @@ export function DraggedCard({ drag, metrics }: { drag: CardDrag; metrics: Timeli
       )}
     </Animated.View>
   );
-}
+});
 
 const useStyles = createThemedStyles((colors) => ({
   card: {

@@ -1,21 +1,23 @@
 import {
-  getDatesInterval,
+  getWorkingMinutes,
   isBlockForWorker,
-  listWorkingIntervals,
+  listWorkerDays,
   MINUTE_MS,
   MINUTES_PER_DAY,
-  subtractIntervals,
+  SLOT_STEP_MIN,
   sumBy,
   toMinuteOfDay,
+  toPercent,
   type Appointment,
   type AppointmentStatus,
   type Interval,
   type TimeBlock,
   type Worker,
+  type WorkerDay,
 } from '@chairday/domain';
 import type { ScheduleData } from '../../api/availability';
 
-export const ROW_MINUTES = 15;
+export const ROW_MINUTES = SLOT_STEP_MIN;
 const DEFAULT_RANGE = { start: 6 * 60, end: 23 * 60 };
 
 /** Wall-clock minutes since the start of the day. */
@@ -78,31 +80,23 @@ function matchesFilter({ status }: Appointment, filter: StatusFilter): boolean {
   return filter === 'standard' ? status !== 'cancelled' : filter === 'all' || filter === status;
 }
 
-function sumDurations(intervals: readonly Interval[]): number {
-  return sumBy(intervals, ({ start, end }) => end - start);
-}
-
-function getBookedPercent(hours: Interval[], blocks: Interval[], appointments: Appointment[]): number | null {
-  const open = hours.flatMap((range) => subtractIntervals(range, blocks));
+function getBookedPercent(day: WorkerDay, appointments: readonly Appointment[]): number | null {
+  const workingMin = getWorkingMinutes(day);
   const booked = appointments.filter((appointment) => appointment.status !== 'cancelled');
-  const free = open.flatMap((range) => subtractIntervals(range, booked));
-  return open.length === 0 ? null : Math.round(100 * (1 - sumDurations(free) / sumDurations(open)));
+  const bookedMin = sumBy(booked, ({ start, end }) => (end - start) / MINUTE_MS);
+  return workingMin === 0 ? null : Math.min(toPercent(bookedMin, workingMin), 100);
 }
 
-function createColumn(worker: Worker, data: ScheduleData, { date, timeZone, statusFilter }: DayView): ColumnLayout {
-  const day = getDatesInterval(date, date, timeZone);
+function createColumn(worker: Worker, day: WorkerDay, data: ScheduleData, view: DayView): ColumnLayout {
+  const { bounds, isAbsent, workingIntervals } = day;
   const toMinute = (instant: number): number =>
-    instant >= day.end ? MINUTES_PER_DAY : toMinuteOfDay(Math.max(instant, day.start), timeZone);
+    instant >= bounds.end ? MINUTES_PER_DAY : toMinuteOfDay(Math.max(instant, bounds.start), view.timeZone);
   const toRange = ({ start, end }: Interval): MinuteRange => ({ start: toMinute(start), end: toMinute(end) });
 
-  const isAbsent = data.absences.some(
-    (absence) => absence.worker_id === worker.id && absence.start_date <= date && date <= absence.end_date,
-  );
-  const hours = isAbsent || !worker.active ? [] : listWorkingIntervals(worker.working_hours, date, timeZone);
   const blocks = data.timeBlocks.filter((block) => isBlockForWorker(block, worker.id));
   const appointments = data.appointments.filter((appointment) => appointment.worker_id === worker.id);
   const cards = appointments
-    .filter((appointment) => matchesFilter(appointment, statusFilter))
+    .filter((appointment) => matchesFilter(appointment, view.statusFilter))
     .map((appointment) => {
       // A card is at least one row high, so that its name is readable.
       const durationMin = Math.max((appointment.end - appointment.start) / MINUTE_MS, ROW_MINUTES);
@@ -113,8 +107,8 @@ function createColumn(worker: Worker, data: ScheduleData, { date, timeZone, stat
   return {
     worker,
     isAbsent,
-    bookedPercent: getBookedPercent(hours, blocks, appointments),
-    workingRanges: hours.map(toRange),
+    bookedPercent: getBookedPercent(day, appointments),
+    workingRanges: isAbsent ? [] : workingIntervals.map(toRange),
     blocks: blocks.map((block) => ({ block, ...toRange(block) })),
     cards: assignLanes(cards),
   };
@@ -128,7 +122,10 @@ export function listShownWorkers(workers: readonly Worker[], appointments: reado
 export function createDayLayout(data: ScheduleData, view: DayView): DayLayout {
   const columns = listShownWorkers(data.workers, data.appointments)
     .filter((worker) => view.workerId === null || worker.id === view.workerId)
-    .map((worker) => createColumn(worker, data, view));
+    .flatMap((worker) => {
+      const availability = { ...data, worker, timeZone: view.timeZone, excludedAppointmentId: null };
+      return listWorkerDays(availability, view.date, 1).map((day) => createColumn(worker, day, data, view));
+    });
   const ranges = [DEFAULT_RANGE, ...columns.flatMap((column) => [...column.workingRanges, ...column.cards])];
   const start = Math.floor(Math.min(...ranges.map((range) => range.start)) / 60) * 60;
   const end = Math.ceil(Math.max(...ranges.map((range) => range.end)) / 60) * 60;

@@ -2,6 +2,7 @@ import type { Appointment, Worker } from '@chairday/domain';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '../../hooks/use-clock';
 import { useFormatter } from '../../hooks/use-formatter';
+import { joinDetails } from '../../i18n/join-details';
 
 interface AppointmentText {
   getCustomerName: (appointment: Appointment) => string;
@@ -27,6 +28,9 @@ export function useAppointmentText(workers: readonly Worker[]): AppointmentText 
     formatServicesWithWorker: (appointment) =>
       t('dashboard.servicesWithWorker', { services: formatServices(appointment), worker: getWorkerName(appointment) }),
     formatSlot: (appointment) =>
-      `${formatList([formatDay(appointment.date, today), formatTime(appointment.start)])} · ${getWorkerName(appointment)}`,
+      joinDetails(
+        formatList([formatDay(appointment.date, today), formatTime(appointment.start)]),
+        getWorkerName(appointment),
+      ),
   };
 }

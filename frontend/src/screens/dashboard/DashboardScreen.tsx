@@ -48,7 +48,7 @@ export function DashboardScreen(): ReactNode {
               workers={workers}
             />
             <AgendaSection title={t('dashboard.inProgress')} appointments={agenda.inProgress} workers={workers} />
-            {workers.length > 0 && <PushPermissionCard />}
+            <PushPermissionCard />
             {isIdle && hasAppointments && (
               <EmptyState
                 illustration="chair"
