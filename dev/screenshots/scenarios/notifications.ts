@@ -1,4 +1,6 @@
+import { handleChangeAppointmentStatus } from '@chairday/backend/src/appointments/change-status';
 import { handleMoveAppointments } from '@chairday/backend/src/appointments/move-appointments';
+import { enqueuePortalInvite } from '@chairday/backend/src/notifications/enqueue-portal-invite';
 import {
   createHandlerContext,
   createLiveBookableShop,
@@ -44,7 +46,6 @@ async function seedAlerts(testShop: BookableShop): Promise<void> {
   const bookings = [
     { name: 'Leo Marin', clockTime: '12:00', ageMs: 12 * MINUTE_MS, status: 'pending' },
     { name: 'Maximiliane von Hohenberg-Lichtenstein', clockTime: '13:00', ageMs: 3 * HOUR_MS, status: 'confirmed' },
-    { name: 'Sam Price', clockTime: '14:00', ageMs: DAY_MS, status: 'cancelled' },
   ] as const;
   for (const { name, clockTime, ageMs, status } of bookings) {
     const customer = await createTestCustomer(testShop, { name, phone: null });
@@ -53,9 +54,36 @@ async function seedAlerts(testShop: BookableShop): Promise<void> {
   }
 }
 
+async function seedCancelledSeries(testShop: BookableShop): Promise<void> {
+  const customer = await createTestCustomer(testShop, { name: 'Sam Price', phone: null });
+  const caller = await createTestMember(testShop, 'manager');
+  const now = Date.now() - DAY_MS;
+  const recurrence = { interval_weeks: 1, until: null, count: 3 };
+  const start = getShopInstant(testShop, '14:00', 2);
+  const { id } = await createTestAppointment(testShop, { customer, start, recurrence, now });
+  await handleChangeAppointmentStatus(createHandlerContext(testShop, { caller, now }), {
+    change_id: createTestId(),
+    appointment_ids: [id],
+    status: 'cancelled',
+    scope: 'series',
+  });
+}
+
+async function createFailedInvitationShop(): Promise<BookableShop> {
+  const testShop = await createLiveBookableShop();
+  const customer = await createTestCustomer(testShop, { name: 'Mia Keller', portal_enabled: true });
+  await setRecipientRejected(customer.phone ?? '', true);
+  const batch = testShop.db.batch();
+  enqueuePortalInvite(batch, createHandlerContext(testShop), customer.id);
+  await batch.commit();
+  await waitForLogCount(testShop, 1);
+  return testShop;
+}
+
 async function createNotifiedShop(): Promise<BookableShop> {
   const testShop = await createLiveBookableShop({ name: 'Northside Barbers', created_at: Date.now() - 2 * HOUR_MS });
   await seedAlerts(testShop);
+  await seedCancelledSeries(testShop);
   await seedFailedMove(testShop);
   return testShop;
 }
@@ -71,7 +99,15 @@ async function openFailedMessage(app: AppPage): Promise<void> {
 }
 
 export const scenarios: Scenario[] = [
-  { name: 'bell', createShop: createNotifiedShop },
+  { name: 'bell', tallHeight: 1200, createShop: createNotifiedShop },
+  {
+    name: 'failed-invitation',
+    createShop: createFailedInvitationShop,
+    run: async (app) => {
+      await openNotifications(app);
+      await app.press('button', /Invitation not sent/);
+    },
+  },
   { name: 'list', isMain: true, createShop: createNotifiedShop, run: openNotifications },
   { name: 'empty', collections: ['member_alerts'], createShop: createLiveTestShop, run: openNotifications },
   { name: 'failed-message', isMain: true, createShop: createNotifiedShop, run: openFailedMessage },

@@ -112,8 +112,8 @@ test('Retry sends a failed message, and the history lists it with the booking', 
   await waitForInboxMessage(testShop.customer.phone ?? '');
   await app.press('button', /Confirmation sent/);
 
-  expect(await screen.findByText(/^Tomorrow 15:00 with Marco Today \d\d:\d\d · You$/)).toBeOnTheScreen();
-  expect(screen.getByText(/^Today \d\d:\d\d · SMS$/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^Tomorrow, 15:00 with Marco Today, \d\d:\d\d · You$/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Today, \d\d:\d\d · SMS$/)).toBeOnTheScreen();
 });
 
 test('Send from this phone opens the composer with the text and resolves the failure', async () => {

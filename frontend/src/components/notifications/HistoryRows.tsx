@@ -10,8 +10,9 @@ import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../hooks/use-formatter';
 import { useMember } from '../../hooks/use-shop';
 import { joinDetails } from '../../i18n/join-details';
+import { useBookingText } from '../booking/use-booking-text';
 import { ListRow, type IconName } from '../ui';
-import { useInstantFormatter } from './use-instant-formatter';
+import { useSlotFormatter } from './use-slot-formatter';
 
 const EVENT_ICONS: Record<Exclude<AppointmentEventKind, 'status_changed'>, IconName> = {
   created: 'calendar-outline',
@@ -35,7 +36,7 @@ const STATUS_ICONS: Record<AppointmentStatus, IconName> = {
 function useEventDetails({ kind, before, after }: AppointmentEvent): string[] {
   const { t } = useTranslation();
   const { formatList, formatMoney } = useFormatter();
-  const { formatSlot } = useInstantFormatter();
+  const formatSlot = useSlotFormatter();
   if (before === null) return [formatSlot(after)];
 
   const formatServices = ({ services }: AppointmentState): string => formatList(services.map(({ name }) => name));
@@ -54,12 +55,12 @@ function useEventDetails({ kind, before, after }: AppointmentEvent): string[] {
 
 export function EventRow({ event }: { event: AppointmentEvent }): ReactNode {
   const { t } = useTranslation();
-  const { formatInstant } = useInstantFormatter();
+  const { formatStart } = useBookingText();
   const userId = useMember().user_id;
   const details = useEventDetails(event);
   const { kind, actor, after } = event;
   const memberName = actor?.user_id === userId ? t('notifications.history.byYou') : actor?.email;
-  const attribution = joinDetails(formatInstant(event.created_at), memberName ?? t('notifications.history.byCustomer'));
+  const attribution = joinDetails(formatStart(event.created_at), memberName ?? t('notifications.history.byCustomer'));
   const isStatusChange = kind === 'status_changed';
 
   return (
@@ -75,12 +76,12 @@ export function EventRow({ event }: { event: AppointmentEvent }): ReactNode {
 
 export function MessageLogRow({ log }: { log: NotificationLog }): ReactNode {
   const { t } = useTranslation();
-  const { formatInstant } = useInstantFormatter();
+  const { formatStart } = useBookingText();
   const { kind, channel, status, error, resolution } = log;
   const lines = [
     error && t(`notifications.errors.${error}`),
     resolution && t(`notifications.resolutions.${resolution}`),
-    joinDetails(formatInstant(log.created_at), t(`notifications.channels.${channel}`)),
+    joinDetails(formatStart(log.created_at), t(`notifications.channels.${channel}`)),
   ];
   return (
     <ListRow

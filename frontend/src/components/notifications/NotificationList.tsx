@@ -5,7 +5,7 @@ import { useToday } from '../../hooks/use-clock';
 import { useFormatter } from '../../hooks/use-formatter';
 import { useMember, useShop } from '../../hooks/use-shop';
 import { ListCard, Section } from '../ui';
-import { NotificationRow, type Notification } from './NotificationRow';
+import { NotificationRow, type NotificationItem } from './NotificationRow';
 
 /** Stores `newestAt` as read. Returns the marker from before, so that new rows stay highlighted while they are shown. */
 function useReadMarker(newestAt: number): number {
@@ -19,12 +19,12 @@ function useReadMarker(newestAt: number): number {
 }
 
 /** `notifications` are newest first. Each day has a section. */
-export function NotificationList({ notifications }: { notifications: Notification[] }): ReactNode {
+export function NotificationList({ notifications }: { notifications: NotificationItem[] }): ReactNode {
   const { timezone } = useShop();
   const { formatDay } = useFormatter();
   const today = useToday();
   const readAt = useReadMarker(notifications[0]?.created_at ?? 0);
-  const getDate = (notification: Notification): string => toDate(notification.created_at, timezone);
+  const getDate = (notification: NotificationItem): string => toDate(notification.created_at, timezone);
 
   return [...new Set(notifications.map(getDate))].map((date) => (
     <Section key={date} title={formatDay(date, today)}>

@@ -6,11 +6,12 @@ import { useFormatter } from '../../hooks/use-formatter';
 import { joinDetails } from '../../i18n/join-details';
 import { createThemedStyles, RADIUS } from '../../theme';
 import { AppointmentDetailSheet } from '../appointment/AppointmentDetailSheet';
+import { useBookingText } from '../booking/use-booking-text';
 import { Column, ListRow, openSheet, Sheet, Text, useCloseSheet, type ListRowProps } from '../ui';
 import { FailedMessageCard } from './FailedMessageCard';
-import { useInstantFormatter } from './use-instant-formatter';
+import { useSlotFormatter } from './use-slot-formatter';
 
-export type Notification = MemberAlert | FailedMessage;
+export type NotificationItem = MemberAlert | FailedMessage;
 
 type RowContent = Pick<ListRowProps, 'icon' | 'tone' | 'title' | 'subtitle'>;
 
@@ -30,7 +31,7 @@ function FailedInvitationSheet({ message }: { message: FailedMessage }): ReactNo
   );
 }
 
-function openNotification(notification: Notification): void {
+function openNotification(notification: NotificationItem): void {
   if (notification.appointment_id !== null) {
     openSheet(<AppointmentDetailSheet appointmentId={notification.appointment_id} />);
   } else if ('channels' in notification) {
@@ -38,12 +39,13 @@ function openNotification(notification: Notification): void {
   }
 }
 
-function useRowContent(notification: Notification): RowContent {
+function useRowContent(notification: NotificationItem): RowContent {
   const { t } = useTranslation();
-  const { formatInstant, formatSlot } = useInstantFormatter();
+  const { formatStart } = useBookingText();
+  const formatSlot = useSlotFormatter();
   if ('channels' in notification) {
     const { kind, customer_name, start } = notification;
-    const subtitle = start === null ? customer_name : `${customer_name}\n${formatInstant(start)}`;
+    const subtitle = start === null ? customer_name : `${customer_name}\n${formatStart(start)}`;
     return { icon: 'warning-outline', tone: 'warning', title: t(`notifications.failed.${kind}`), subtitle };
   }
   const { kind, customer_name, appointment_count: count } = notification;
@@ -59,7 +61,7 @@ export function NotificationRow({
   notification,
   isUnread,
 }: {
-  notification: Notification;
+  notification: NotificationItem;
   isUnread: boolean;
 }): ReactNode {
   const { t } = useTranslation();

@@ -6,7 +6,6 @@ export const notifications: Translation<typeof source> = {
   bellWithUnread: 'الإشعارات، غير المقروءة: {{unread}}',
   unread: 'غير مقروء',
   showEarlier: 'عرض الأقدم',
-  dayAndTime: '{{day}} {{time}}',
   timeWithWorker: '{{time}} مع {{worker}}',
   appointmentCount_zero: 'لا مواعيد',
   appointmentCount_one: 'موعد واحد',
@@ -68,7 +67,7 @@ export const notifications: Translation<typeof source> = {
   },
   history: {
     title: 'السجل',
-    open: '{{time}} · عرض السجل',
+    open: 'عرض السجل',
     byYou: 'أنت',
     byCustomer: 'الزبون، عبر الإنترنت',
     newValue: 'أصبح: {{current}}',

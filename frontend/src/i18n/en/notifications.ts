@@ -3,7 +3,6 @@ export const notifications = {
   bellWithUnread: 'Notifications, {{unread}} unread',
   unread: 'Unread',
   showEarlier: 'Show earlier',
-  dayAndTime: '{{day}} {{time}}',
   timeWithWorker: '{{time}} with {{worker}}',
   appointmentCount_one: '{{count}} appointment',
   appointmentCount_other: '{{count}} appointments',
@@ -61,7 +60,7 @@ export const notifications = {
   },
   history: {
     title: 'History',
-    open: '{{time}} · see history',
+    open: 'see history',
     byYou: 'You',
     byCustomer: 'Customer, online',
     newValue: 'Now: {{current}}',

@@ -6,7 +6,6 @@ export const notifications: Translation<typeof source> = {
   bellWithUnread: 'Notifications, {{unread}} à lire',
   unread: 'Non lue',
   showEarlier: 'Voir les précédentes',
-  dayAndTime: '{{day}} à {{time}}',
   timeWithWorker: '{{time}} avec {{worker}}',
   appointmentCount_one: '{{count}} rendez-vous',
   appointmentCount_many: '{{count}} rendez-vous',
@@ -66,7 +65,7 @@ export const notifications: Translation<typeof source> = {
   },
   history: {
     title: 'Historique',
-    open: '{{time}} · voir l’historique',
+    open: 'voir l’historique',
     byYou: 'Vous',
     byCustomer: 'Client, en ligne',
     newValue: 'Après : {{current}}',
