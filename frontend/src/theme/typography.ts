@@ -49,5 +49,7 @@ export function getTextStyle(variant: TextVariant, isRtl: boolean, weightOverrid
   // Tracking separates joined Arabic letters, and their marks need a taller line.
   const fontSize = Math.max(style.fontSize, 12);
   const lineHeight = Math.max(style.lineHeight, Math.round(fontSize * 1.35));
-  return { fontSize, lineHeight, fontFamily, writingDirection: 'rtl' };
+  // Tajawal's glyphs sit above the middle of the line.
+  const transform = [{ translateY: Math.round(fontSize / 8) }];
+  return { fontSize, lineHeight, fontFamily, transform, writingDirection: 'rtl' };
 }

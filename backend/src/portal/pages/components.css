@@ -232,3 +232,10 @@ summary::-webkit-details-marker {
 .centered {
   text-align: center;
 }
+fieldset + section {
+  margin-top: 10px;
+}
+legend.row {
+  min-height: 0;
+  padding-block: 0 10px;
+}

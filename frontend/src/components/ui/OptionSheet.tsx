@@ -42,7 +42,7 @@ export function OptionSheet<Value>({ title, subtitle, options, value, onSelect }
       onSelect(optionValue);
     };
     const key = String(optionValue);
-    if (value === undefined) return <ListRow key={key} {...row} onPress={select} />;
+    if (value === undefined) return <ListRow key={key} {...row} trailing={null} onPress={select} />;
     return <CheckRow key={key} {...row} role="radio" value={optionValue === value} onChange={select} />;
   }
 
