@@ -50,53 +50,49 @@ function pressInPayments(...buttonNames: (string | RegExp)[]): (app: AppPage) =>
   };
 }
 
+async function fillCheckout(app: AppPage): Promise<void> {
+  await pressInPayments('Jonas Weber', 'Add product', 'Matte clay', /^€5$/)(app);
+  await app.press('radio', 'Card');
+}
+
+async function saveWithDelay(app: AppPage): Promise<void> {
+  await app.network.delayCalls('saveSale');
+  await pressInPayments('Jonas Weber', 'Save payment')(app);
+}
+
+async function saveWithFailure(app: AppPage): Promise<void> {
+  await app.network.failCalls('saveSale');
+  await pressInPayments('Jonas Weber', 'Save payment')(app);
+}
+
+async function enterLargeDiscount(app: AppPage): Promise<void> {
+  await pressInPayments('Jonas Weber', 'Discount')(app);
+  await app.type('Amount', '40');
+  await app.press('button', 'Done');
+}
+
 const createShop = createCheckoutShop;
 
 export const scenarios: Scenario[] = [
   { name: 'payments', isMain: true, collections: ['sales'], tallHeight: 1500, run: openPayments },
   { name: 'payments-corrected', createShop, run: openPayments },
   { name: 'payments-empty', createShop: createLiveTestShop, run: openPayments },
-  {
-    name: 'checkout',
-    isMain: true,
-    createShop,
-    run: async (app) => {
-      await pressInPayments('Jonas Weber', 'Add product', 'Matte clay', /^€5$/)(app);
-      await app.press('radio', 'Card');
-    },
-  },
-  {
-    name: 'checkout-saving',
-    createShop,
-    run: async (app) => {
-      await app.network.delayCalls('saveSale');
-      await pressInPayments('Jonas Weber', 'Save payment')(app);
-    },
-  },
-  {
-    name: 'checkout-unreachable',
-    createShop,
-    run: async (app) => {
-      await app.network.failCalls('saveSale');
-      await pressInPayments('Jonas Weber', 'Save payment')(app);
-    },
-  },
+  { name: 'checkout', isMain: true, createShop, run: fillCheckout },
+  { name: 'checkout-saving', createShop, run: saveWithDelay },
+  { name: 'checkout-unreachable', createShop, run: saveWithFailure },
   { name: 'products', createShop, run: pressInPayments('Jonas Weber', 'Add product') },
   { name: 'products-empty', createShop: createLiveTestShop, run: pressInPayments('Sell a product', 'Add product') },
-  {
-    name: 'discount-too-large',
-    createShop,
-    run: async (app) => {
-      await pressInPayments('Jonas Weber', 'Discount')(app);
-      await app.type('Amount', '40');
-      await app.press('button', 'Done');
-    },
-  },
+  { name: 'discount-too-large', createShop, run: enterLargeDiscount },
   { name: 'next-visit', createShop, run: pressInPayments('Jonas Weber', 'Book the next visit') },
   {
     name: 'product-sale',
     createShop,
     run: pressInPayments('Sell a product', 'Add product', 'Beard oil', 'One more', /^Marco$/),
+  },
+  {
+    name: 'next-visit-booked',
+    createShop,
+    run: pressInPayments('Jonas Weber', 'Book the next visit', /^Book .*10:30/),
   },
   { name: 'correction', createShop, tallHeight: 1000, run: pressInPayments('Tom Baker') },
   { name: 'void-confirmation', createShop, run: pressInPayments('Tom Baker', 'Void payment') },

@@ -97,25 +97,48 @@ async function openEarnings(app: AppPage): Promise<void> {
   await app.press('button', 'Earnings');
 }
 
+async function touchCharts(app: AppPage): Promise<void> {
+  await openPreviousPeriod(app, 'Week');
+  await app.find('img', /^Revenue trend/).click({ position: { x: 70, y: 60 } });
+  await app.find('img', /^Bookings by weekday/).click({ position: { x: 70, y: 30 } });
+}
+
+async function openWorkerFilter(app: AppPage): Promise<void> {
+  await openStats(app);
+  await app.press('button', 'All workers');
+}
+
+async function openCustomRange(app: AppPage): Promise<void> {
+  await openEarnings(app);
+  await app.press('radio', 'Custom');
+}
+
+async function delayEarnings(app: AppPage): Promise<void> {
+  await openEarnings(app);
+  await app.network.delayReads(['daily_stats']);
+  await app.press('button', 'Previous month');
+}
+
+async function failEarnings(app: AppPage): Promise<void> {
+  await openEarnings(app);
+  await app.network.failReads(['daily_stats']);
+  await app.press('button', 'Previous month');
+  await app.find('button', 'Retry').waitFor();
+}
+
+async function filterByWorker(app: AppPage): Promise<void> {
+  await openPreviousPeriod(app, 'Week');
+  await app.press('button', 'All workers');
+  await app.press('radio', 'Lena');
+}
+
 export const scenarios: Scenario[] = [
   { name: 'day', collections: ['daily_stats'], run: openStats },
   { name: 'week', isMain: true, tallHeight: 2100, run: (app) => openPreviousPeriod(app, 'Week') },
-  {
-    name: 'week-touched',
-    run: async (app) => {
-      await openPreviousPeriod(app, 'Week');
-      await app.find('img', /^Revenue trend/).click({ position: { x: 70, y: 60 } });
-      await app.find('img', /^Bookings by weekday/).click({ position: { x: 70, y: 30 } });
-    },
-  },
+  { name: 'week-touched', run: touchCharts },
   { name: 'busy-month', tallHeight: 2100, run: (app) => openPreviousPeriod(app, 'Month') },
-  {
-    name: 'worker-filter',
-    run: async (app) => {
-      await openStats(app);
-      await app.press('button', 'All workers');
-    },
-  },
+  { name: 'worker-filter', run: openWorkerFilter },
+  { name: 'one-worker', tallHeight: 1800, run: filterByWorker },
   { name: 'empty', createShop: createLiveTestShop, run: openStats },
   { name: 'one-booking', createShop: createOneBookingShop, tallHeight: 1500, run: openStats },
   {
@@ -126,30 +149,8 @@ export const scenarios: Scenario[] = [
     run: (app) => openPreviousPeriod(app, 'Month'),
   },
   { name: 'earnings', isMain: true, run: openEarnings },
-  {
-    name: 'earnings-custom-range',
-    createShop: createLargeAmountShop,
-    run: async (app) => {
-      await openEarnings(app);
-      await app.press('radio', 'Custom');
-    },
-  },
+  { name: 'earnings-custom-range', createShop: createLargeAmountShop, run: openCustomRange },
   { name: 'earnings-empty', createShop: createLiveTestShop, run: openEarnings },
-  {
-    name: 'earnings-loading',
-    run: async (app) => {
-      await openEarnings(app);
-      await app.network.delayReads(['daily_stats']);
-      await app.press('button', 'Previous month');
-    },
-  },
-  {
-    name: 'earnings-error',
-    run: async (app) => {
-      await openEarnings(app);
-      await app.network.failReads(['daily_stats']);
-      await app.press('button', 'Previous month');
-      await app.find('button', 'Retry').waitFor();
-    },
-  },
+  { name: 'earnings-loading', run: delayEarnings },
+  { name: 'earnings-error', run: failEarnings },
 ];

@@ -75,12 +75,14 @@ export function Heatmap({ width, rows, selectedCell, summary, onSelect }: Heatma
   const hourCount = rows[0]?.length ?? 1;
   const columnWidth = width / hourCount;
   const maxCount = Math.max(1, ...rows.flat());
+  const isSelected = (rowIndex: number, hourIndex: number): boolean =>
+    selectedCell?.rowIndex === rowIndex && selectedCell.hourIndex === hourIndex;
 
   function selectCell(x: number, y: number): void {
-    onSelect({
-      rowIndex: findCellIndex(y, HEATMAP_ROW_HEIGHT, rows.length),
-      hourIndex: findCellIndex(x, columnWidth, hourCount),
-    });
+    const rowIndex = findCellIndex(y, HEATMAP_ROW_HEIGHT, rows.length);
+    const hourIndex = findCellIndex(x, columnWidth, hourCount);
+    // A drag reports every frame, and only a new cell needs a render.
+    if (!isSelected(rowIndex, hourIndex)) onSelect({ rowIndex, hourIndex });
   }
 
   return (
@@ -89,8 +91,7 @@ export function Heatmap({ width, rows, selectedCell, summary, onSelect }: Heatma
         counts.map((count, hourIndex) => (
           <Rect
             key={`${rowIndex}-${hourIndex}`}
-            x={hourIndex * columnWidth + GAP / 2}
-            y={rowIndex * HEATMAP_ROW_HEIGHT + GAP / 2}
+            transform={`translate(${hourIndex * columnWidth + GAP / 2} ${rowIndex * HEATMAP_ROW_HEIGHT + GAP / 2})`}
             width={columnWidth - GAP}
             height={HEATMAP_ROW_HEIGHT - GAP}
             rx={CORNER_RADIUS}
@@ -98,7 +99,7 @@ export function Heatmap({ width, rows, selectedCell, summary, onSelect }: Heatma
             // Squaring spreads the upper range, where the cells of a busy shop lie.
             fillOpacity={count === 0 ? 1 : MIN_CELL_OPACITY + (1 - MIN_CELL_OPACITY) * (count / maxCount) ** 2}
             stroke={colors.textPrimary}
-            strokeWidth={selectedCell?.rowIndex === rowIndex && selectedCell.hourIndex === hourIndex ? 2 : 0}
+            strokeWidth={isSelected(rowIndex, hourIndex) ? 2 : 0}
           />
         )),
       )}
