@@ -68,7 +68,8 @@ export function useBookingForm(initialDraft: BookingDraft, appointment: Appointm
       setIsDirty(true);
     },
     rebase(current) {
-      if (edited) setDraft((latestDraft) => rebaseDraft(latestDraft, edited, current));
+      // Without `edited`, a creation was stored although its reply was lost, and the form goes on as its edit.
+      setDraft((latest) => (edited ? rebaseDraft(latest, edited, current) : { ...latest, recurrence: null }));
       setEdited(current);
     },
   };

@@ -4,7 +4,7 @@ import {
   type RequestOf,
   type saveAppointmentOperation,
 } from '@chairday/domain';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useRef } from 'react';
 import { useSaveAppointmentMutation } from '../../api/appointment-changes';
 import { createId } from '../../api/create-id';
 import { useReloadAvailability } from '../../api/availability';
@@ -30,9 +30,9 @@ export interface SaveBooking {
 
 /** Saves one booking. When the server finds a broken rule that the phone did not know of, it asks for the override. */
 export function useSaveBooking({ onSuccess, onError }: SaveCallbacks): SaveBooking {
-  const [changeId] = useState(createId);
   const mutation = useSaveAppointmentMutation('all');
   const reloadAvailability = useReloadAvailability();
+  const changeIdsRef = useRef(new Map<string, string>());
   const isMountedRef = useRef(false);
   useEffect(() => {
     isMountedRef.current = true;
@@ -56,6 +56,10 @@ export function useSaveBooking({ onSuccess, onError }: SaveCallbacks): SaveBooki
   }
 
   function save(request: BookingRequest): void {
+    // A retry repeats its change_id. Other values need a new one, or the server would answer with the earlier result.
+    const requestKey = JSON.stringify(request);
+    const changeId = changeIdsRef.current.get(requestKey) ?? createId();
+    changeIdsRef.current.set(requestKey, changeId);
     mutation.mutateAsync({ ...request, change_id: changeId }).then(
       (result) => {
         playHaptic('success');

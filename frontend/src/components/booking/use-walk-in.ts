@@ -1,4 +1,4 @@
-import { listWalkInOptions, toDate, type Assignment, type BookedService } from '@chairday/domain';
+import { listWalkInOptions, toDate, type Appointment, type Assignment, type BookedService } from '@chairday/domain';
 import { useState, type Dispatch, type SetStateAction } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAvailabilityQuery } from '../../api/availability';
@@ -9,6 +9,7 @@ import { useShop } from '../../hooks/use-shop';
 import { showToast, useCloseSheet, type QueryState } from '../ui';
 import { askToOverride } from './ask-to-override';
 import { createDraft, toCustomerChoice, type BookingDraft } from './booking-draft';
+import { getCurrentAppointment } from './refusal-details';
 import { useBookingText } from './use-booking-text';
 import { useAssignmentQuery } from './use-assignment-query';
 import { listSelectedServices, useBookingOptions, type BookingOptions } from './use-booking-options';
@@ -44,13 +45,17 @@ export function useWalkIn(): WalkIn {
   const assignments = dayQuery.data && listWalkInOptions({ ...dayQuery.data, now });
   const assignment = assignments?.find(({ workerId }) => workerId === draft.workerId) ?? assignments?.[0];
 
+  function finish(stored: Appointment | undefined): void {
+    if (stored === undefined) return;
+    close();
+    const values = { time: formatTime(stored.start), worker: getWorkerName(stored.worker_id) };
+    showToast({ message: t('booking.walkIn.saved', values) });
+  }
+
   const { save, isSaving, error } = useSaveBooking({
-    onSuccess: ({ appointments: [appointment] }) => {
-      close();
-      if (appointment === undefined) return;
-      const values = { time: formatTime(appointment.start), worker: getWorkerName(appointment.worker_id) };
-      showToast({ message: t('booking.walkIn.saved', values) });
-    },
+    onSuccess: (result) => finish(result.appointments[0]),
+    // After a lost reply, a retry in a later minute is refused with the walk-in that is already stored.
+    onError: (saveError) => finish(getCurrentAppointment(saveError)),
   });
 
   function submit(): void {
