@@ -13,6 +13,7 @@ import { useAddSuggestedServicesMutation } from '../../api/catalog';
 import { useFormatter } from '../../hooks/use-formatter';
 import { useShop } from '../../hooks/use-shop';
 import { useZodForm } from '../../hooks/use-zod-form';
+import { joinDetails } from '../../i18n/join-details';
 import { FormTextField } from '../form/FormTextField';
 import { Button, CheckRow, ListCard, Sheet, useCloseSheet } from '../ui';
 
@@ -32,13 +33,13 @@ export function SuggestedMenuSheet(): ReactNode {
 
   function renderService(key: SuggestedServiceKey): ReactNode {
     const { names, durationMin } = SUGGESTED_SERVICES[key];
-    const price = haircutPriceMinor === null ? [] : [formatMoney(getSuggestedPrice(key, haircutPriceMinor))];
+    const price = haircutPriceMinor !== null && formatMoney(getSuggestedPrice(key, haircutPriceMinor));
     const otherKeys = keys.filter((otherKey) => otherKey !== key);
     return (
       <CheckRow
         key={key}
         title={names[language]}
-        subtitle={[formatDuration(durationMin), ...price].join(' · ')}
+        subtitle={joinDetails(formatDuration(durationMin), price)}
         value={keys.includes(key)}
         onChange={(isOn) => setValue('keys', isOn ? [...otherKeys, key] : otherKeys, { shouldDirty: true })}
       />

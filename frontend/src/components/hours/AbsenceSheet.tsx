@@ -1,4 +1,4 @@
-import { addDays, countDaysBetween, saveAbsenceOperation, type Absence } from '@chairday/domain';
+import { saveAbsenceOperation, type Absence } from '@chairday/domain';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDeleteAbsenceMutation, useSaveAbsenceMutation } from '../../api/absences';
@@ -44,7 +44,7 @@ export function AbsenceSheet({ workerId, date, absence }: AbsenceSheetProps): Re
 
   function changeStartDate(newDate: string): void {
     changeField('start_date', newDate);
-    changeField('end_date', addDays(newDate, countDaysBetween(startDate, endDate)));
+    changeField('end_date', startDate === endDate || endDate < newDate ? newDate : endDate);
   }
 
   const submitForm = handleSubmit((request) =>

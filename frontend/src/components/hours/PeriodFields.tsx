@@ -1,6 +1,4 @@
 import {
-  addDays,
-  countDaysBetween,
   expandToWholeDays,
   isWholeDays,
   MINUTES_PER_DAY,
@@ -24,7 +22,7 @@ interface PeriodFieldsProps {
   onChange: (period: Interval) => void;
 }
 
-/** The dates and times of a period. Changing its start moves the whole period. */
+/** The dates and times of a period. Changing the start of a period within one date moves its end too. */
 export function PeriodFields({ value, error, onChange }: PeriodFieldsProps): ReactNode {
   const { t } = useTranslation();
   const { timezone } = useShop();
@@ -45,8 +43,8 @@ export function PeriodFields({ value, error, onChange }: PeriodFieldsProps): Rea
   }
 
   function changeFirstDate(date: string): void {
-    const end = toInstant(addDays(date, countDaysBetween(firstDate, lastDate)), endMinute, timezone);
-    onChange({ start: toInstant(date, startMinute, timezone), end });
+    const newLastDate = firstDate === lastDate || lastDate < date ? date : lastDate;
+    onChange({ start: toInstant(date, startMinute, timezone), end: toInstant(newLastDate, endMinute, timezone) });
   }
 
   function changeStartMinute(minute: number): void {

@@ -21,7 +21,8 @@ import { Chip, ChipBar, Section, Sheet, showToast, useCloseSheet } from '../ui';
 import { PeriodFields } from './PeriodFields';
 import { SuggestionChips } from './SuggestionChips';
 
-const REASON_KEYS = ['lunch', 'break', 'training', 'holiday'] as const;
+const BLOCK_REASON_KEYS = ['lunch', 'break', 'training'] as const;
+const CLOSURE_REASON_KEYS = ['holiday', 'training', 'renovation'] as const;
 const STEP_MS = SLOT_STEP_MIN * MINUTE_MS;
 
 interface TimeBlockSheetProps {
@@ -114,7 +115,9 @@ export function TimeBlockSheet(props: TimeBlockSheetProps): ReactNode {
       <PeriodFields value={{ start, end }} error={formState.errors.end?.message} onChange={changePeriod} />
       <FormTextField control={control} name="reason" label={t('hours.block.reason')} returnKeyType="done" />
       <SuggestionChips
-        suggestions={REASON_KEYS.map((key) => t(`hours.block.reasons.${key}`))}
+        suggestions={(isClosure ? CLOSURE_REASON_KEYS : BLOCK_REASON_KEYS).map((key) =>
+          t(`hours.block.reasons.${key}`),
+        )}
         onSelect={(text) => setValue('reason', text, { shouldDirty: true, shouldValidate: true })}
       />
     </Sheet>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useToday } from '../../hooks/use-clock';
 import { useFormatter } from '../../hooks/use-formatter';
+import { joinDetails } from '../../i18n/join-details';
 import { openDialer } from '../../services/contact-links';
 import { AppointmentDetailSheet } from '../appointment/AppointmentDetailSheet';
 import { Chip, Column, IconButton, ListRow, openSheet, Text } from '../ui';
@@ -52,11 +53,11 @@ export function PlanRow({ row, workers, showsDate, onChangePress }: PlanRowProps
   const hasSubstitute = workers.some(
     (worker) => worker.active && worker.id !== appointment.worker_id && hasAllServices(worker, serviceIds),
   );
-  const details = [
+  const details = joinDetails(
     showsDate && formatDay(appointment.date, today),
     formatList(services.map((service) => service.name)),
     outcome === 'no_slot' && !hasSubstitute && t('hours.plan.onlyWorker', { name: workerName }),
-  ];
+  );
 
   const callButton = phone !== null && (
     <IconButton
@@ -80,7 +81,7 @@ export function PlanRow({ row, workers, showsDate, onChangePress }: PlanRowProps
     <ListRow
       leading={<PlanTime {...row} />}
       title={customer}
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={details}
       action={outcome === 'no_slot' ? callButton : workerChip}
       onPress={() => openSheet(<AppointmentDetailSheet appointmentId={appointment.id} />)}
     />

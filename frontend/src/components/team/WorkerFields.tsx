@@ -7,7 +7,7 @@ import { FormTextField } from '../form/FormTextField';
 import { MultiSelectSection } from '../form/MultiSelectSection';
 import { WeeklyHoursEditor } from '../hours/WeeklyHoursEditor';
 import { WorkerPhotoField } from '../media/WorkerPhotoField';
-import { Column, Notice, Row, Section } from '../ui';
+import { Card, Column, Notice, Row, Section } from '../ui';
 import type { WorkerFormControl } from './worker-form';
 
 interface WorkerFieldsProps {
@@ -68,22 +68,26 @@ export function LimitFields({ control }: WorkerFieldsProps): ReactNode {
   const { t } = useTranslation();
   return (
     <Section title={t('team.form.limits')}>
-      <FormTextField
-        control={control}
-        name="max_per_day"
-        kind="integer"
-        label={t('team.form.maxPerDay')}
-        hint={t('team.form.maxPerDayHint')}
-      />
-      <FormTextField
-        control={control}
-        name="min_notice_min"
-        kind="integer"
-        label={t('team.form.minNotice')}
-        hint={t('team.form.minNoticeHint')}
-        suffix={t('team.form.minutes')}
-        selectTextOnFocus
-      />
+      <Card>
+        <Column gap="lg">
+          <FormTextField
+            control={control}
+            name="max_per_day"
+            kind="integer"
+            label={t('team.form.maxPerDay')}
+            hint={t('team.form.maxPerDayHint')}
+          />
+          <FormTextField
+            control={control}
+            name="min_notice_min"
+            kind="integer"
+            label={t('team.form.minNotice')}
+            hint={t('team.form.minNoticeHint')}
+            suffix={t('team.form.minutes')}
+            selectTextOnFocus
+          />
+        </Column>
+      </Card>
     </Section>
   );
 }
@@ -96,13 +100,15 @@ export function CommissionFields({ control }: WorkerFieldsProps): ReactNode {
   ] as const;
   return (
     <Section title={t('team.form.commission')}>
-      <Row gap="xl" align="flex-start">
-        {fields.map((field) => (
-          <Column key={field.name} isFlexible>
-            <FormTextField control={control} {...field} kind="decimal" suffix="%" selectTextOnFocus />
-          </Column>
-        ))}
-      </Row>
+      <Card>
+        <Row gap="xl" align="flex-start">
+          {fields.map((field) => (
+            <Column key={field.name} isFlexible>
+              <FormTextField control={control} {...field} kind="decimal" suffix="%" selectTextOnFocus />
+            </Column>
+          ))}
+        </Row>
+      </Card>
     </Section>
   );
 }

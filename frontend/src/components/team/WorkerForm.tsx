@@ -1,5 +1,5 @@
 import { listChangedWeekdays, type Service, type Worker } from '@chairday/domain';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { createId } from '../../api/create-id';
 import { useSaveWorkerMutation } from '../../api/workers';
@@ -18,20 +18,29 @@ interface WorkerFormProps {
   title: string;
   /** Undefined for a new worker. */
   worker: Worker | undefined;
-  /** The services that are not archived. */
-  services: Service[];
+  /** Archived ones included. */
+  allServices: Service[];
 }
 
-export function WorkerForm({ title, worker, services }: WorkerFormProps): ReactNode {
+export function WorkerForm({ title, worker, allServices }: WorkerFormProps): ReactNode {
   const { t } = useTranslation();
   const shop = useShop();
   const saveWorker = useSaveWorkerMutation();
   const offerReassignment = useReassignmentOffer();
-  const [initialValues] = useState(() =>
-    worker ? toWorkerFormValues(worker, services) : createNewWorkerValues(createId(), shop, services),
+  const [newId] = useState(createId);
+  const services = useMemo(() => allServices.filter((service) => !service.archived), [allServices]);
+  const initialValues = useMemo(
+    () => (worker ? toWorkerFormValues(worker, services) : createNewWorkerValues(newId, shop, services)),
+    [newId, services, shop, worker],
   );
-  const { control, formState, handleSubmit } = useZodForm(createWorkerFormSchema(shop.country), initialValues);
-  const leaveScreen = useDiscardGuard(formState.isDirty);
+  const { control, formState, handleSubmit, reset } = useZodForm(createWorkerFormSchema(shop.country), initialValues);
+  const { isDirty } = formState;
+  const leaveScreen = useDiscardGuard(isDirty);
+
+  // The form opens on cached data. Until it is edited it follows the reload, so a save does not restore old values.
+  useEffect(() => {
+    if (!isDirty) reset(initialValues);
+  }, [initialValues, isDirty, reset]);
 
   function confirmSave({ id, name, working_hours: after }: Worker): void {
     const message = t('team.form.saved', { name });

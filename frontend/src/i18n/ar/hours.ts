@@ -55,6 +55,7 @@ export const hours: Translation<typeof source> = {
       break: 'استراحة',
       training: 'تدريب',
       holiday: 'عطلة',
+      renovation: 'تجديد',
     },
     saved: 'تم حجب الوقت',
     deleted: 'أصبح الوقت متاحًا من جديد',

@@ -20,7 +20,7 @@ export const hours = {
   opening: {
     title: 'Opening hours',
     week: 'Every week',
-    hint: 'Customers see these hours, and a new worker starts with them.',
+    hint: 'Shown to customers, and the default for a new worker.',
     saved: 'Opening hours saved',
   },
   applyToTeam: {
@@ -34,7 +34,7 @@ export const hours = {
   closures: {
     title: 'Closures',
     add: 'Add a closure',
-    hint: 'A holiday or any time when nobody can be booked',
+    hint: 'Nobody can be booked during it',
   },
   block: {
     title: 'Block time',
@@ -48,20 +48,21 @@ export const hours = {
       break: 'Break',
       training: 'Training',
       holiday: 'Holiday',
+      renovation: 'Renovation',
     },
     saved: 'Time blocked',
     deleted: 'The time is free again',
   },
   absence: {
-    title: 'Time off',
+    title: 'Absence',
     note: 'Note (optional)',
     notes: {
       sick: 'Sick',
       vacation: 'Vacation',
       dayOff: 'Day off',
     },
-    saved: 'Time off saved',
-    deleted: 'Time off removed',
+    saved: 'Absence saved',
+    deleted: 'Absence removed',
   },
   plan: {
     titles: {

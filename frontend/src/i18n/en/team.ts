@@ -8,10 +8,12 @@ export const team = {
   active: 'Active',
   inactive: 'Inactive',
   away: 'Away',
+  deactivated: 'Deactivated',
   status: {
-    today: 'Today {{hours}}',
+    booked_one: '{{count}} booking',
+    booked_other: '{{count}} bookings',
     offToday: 'Off today',
-    away: 'Time off: {{dates}}',
+    away: 'Away: {{dates}}',
     noServices: 'No services assigned',
   },
   form: {
@@ -34,8 +36,8 @@ export const team = {
     saved: '{{name}} is saved',
   },
   absences: {
-    title: 'Time off',
-    add: 'Add time off',
+    title: 'Absences',
+    add: 'Add an absence',
     hint: 'A day off, a vacation or a sick day',
   },
   activation: {

@@ -52,6 +52,7 @@ export const hours: Translation<typeof source> = {
       break: 'Pause',
       training: 'Formation',
       holiday: 'Jour férié',
+      renovation: 'Travaux',
     },
     saved: 'Créneau bloqué',
     deleted: 'Le créneau est de nouveau libre',

@@ -11,8 +11,10 @@ export const team: Translation<typeof source> = {
   active: 'Actif',
   inactive: 'Inactif',
   away: 'Absent',
+  deactivated: 'Désactivés',
   status: {
-    today: 'Aujourd’hui {{hours}}',
+    booked_one: '{{count}} rendez-vous',
+    booked_other: '{{count}} rendez-vous',
     offToday: 'En repos aujourd’hui',
     away: 'Absence : {{dates}}',
     noServices: 'Aucune prestation attribuée',

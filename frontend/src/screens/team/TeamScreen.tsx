@@ -4,23 +4,31 @@ import { useTranslation } from 'react-i18next';
 import { useUpcomingAbsencesQuery } from '../../api/absences';
 import { useWorkersQuery } from '../../api/workers';
 import { WorkerRow } from '../../components/team/WorkerRow';
-import { EmptyState, IconButton, ListCard, QueryContent, Screen } from '../../components/ui';
+import { EmptyState, IconButton, ListCard, QueryContent, Screen, Section } from '../../components/ui';
 import { useShopNavigation } from '../../navigation/routes';
 
-function WorkerList({ workers, absences }: { workers: Worker[]; absences: Absence[] }): ReactNode {
+interface WorkerListProps {
+  title: string;
+  workers: Worker[];
+  absences: Absence[];
+}
+
+function WorkerList({ title, workers, absences }: WorkerListProps): ReactNode {
   const navigation = useShopNavigation();
   if (workers.length === 0) return null;
   return (
-    <ListCard>
-      {workers.map((worker) => (
-        <WorkerRow
-          key={worker.id}
-          worker={worker}
-          absences={absences.filter((absence) => absence.worker_id === worker.id)}
-          onPress={() => navigation.navigate('WorkerEdit', { workerId: worker.id })}
-        />
-      ))}
-    </ListCard>
+    <Section title={title}>
+      <ListCard>
+        {workers.map((worker) => (
+          <WorkerRow
+            key={worker.id}
+            worker={worker}
+            absences={absences.filter((absence) => absence.worker_id === worker.id)}
+            onPress={() => navigation.navigate('WorkerEdit', { workerId: worker.id })}
+          />
+        ))}
+      </ListCard>
+    </Section>
   );
 }
 
@@ -53,8 +61,16 @@ export function TeamScreen(): ReactNode {
             />
           ) : (
             <>
-              <WorkerList workers={workers.filter((worker) => worker.active)} absences={absences} />
-              <WorkerList workers={workers.filter((worker) => !worker.active)} absences={[]} />
+              <WorkerList
+                title={t('common.today')}
+                workers={workers.filter((worker) => worker.active)}
+                absences={absences}
+              />
+              <WorkerList
+                title={t('team.deactivated')}
+                workers={workers.filter((worker) => !worker.active)}
+                absences={[]}
+              />
             </>
           )
         }

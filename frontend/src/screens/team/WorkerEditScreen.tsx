@@ -22,6 +22,5 @@ export function WorkerEditScreen({ route }: ShopScreenProps<'WorkerEdit'>): Reac
       </Screen>
     );
   }
-  const services = query.data.services.filter((service) => !service.archived);
-  return <WorkerForm key={workerId} title={title} worker={worker} services={services} />;
+  return <WorkerForm key={workerId} title={title} worker={worker} allServices={query.data.services} />;
 }
