@@ -1,9 +1,10 @@
 import { MINUTE_MS } from '@chairday/domain';
+import { GrpcStatus } from 'firebase-admin/firestore';
 import { error as logError } from 'firebase-functions/logger';
 import { setTimeout as sleep } from 'node:timers/promises';
 import * as z from 'zod';
 import type { Dependencies, ShopContext } from '../platform/dependencies';
-import { createConverter, getShopsCollection, listData, type ShopScope } from '../platform/firestore';
+import { createConverter, getShopsCollection, hasGrpcCode, listData, type ShopScope } from '../platform/firestore';
 import { deliverMessage } from './deliver-message';
 import { getEntryCollection, type OutboxEntry } from './outbox';
 import { resolveEntry } from './resolve-entry';
@@ -48,13 +49,18 @@ async function findNextEntry(scope: ShopScope): Promise<OutboxEntry | undefined>
 /** Runs `task` unless another invocation holds the shop's lock, and returns whether it ran. */
 async function runWithLock({ db, now }: Dependencies, shopId: string, task: () => Promise<void>): Promise<boolean> {
   const lock = db.doc(`shops/${shopId}/locks/outbox`).withConverter(lockConverter);
-  const isAcquired = await db.runTransaction(async (transaction) => {
-    const isFree = ((await transaction.get(lock)).data()?.expires_at ?? 0) <= now;
-    if (isFree) transaction.set(lock, { expires_at: now + LOCK_DURATION_MS });
-    return isFree;
-  });
-  if (isAcquired) await task().finally(() => lock.delete());
-  return isAcquired;
+  const stored = (await lock.get()).data();
+  if (stored && stored.expires_at > now) return false;
+  // Not a transaction: concurrent ones would wait for each other, which is what the lock is meant to avoid.
+  const fields = { expires_at: now + LOCK_DURATION_MS };
+  try {
+    await (stored ? lock.set(fields) : lock.create(fields));
+  } catch (error) {
+    if (hasGrpcCode(error, GrpcStatus.ALREADY_EXISTS)) return false;
+    throw error;
+  }
+  await task().finally(() => lock.delete());
+  return true;
 }
 
 async function drainOutbox(getDependencies: () => Dependencies, scope: ShopScope, deadline: number): Promise<void> {

@@ -3,7 +3,7 @@ import type { Settings } from '../platform/settings';
 
 const GATEWAY_TIMEOUT_MS = 8000;
 
-export type GatewayMessage =
+type GatewayMessage =
   | { channel: 'sms'; to: string; text: string }
   | { channel: 'push'; to: string; title: string; body: string; data: PushData };
 

@@ -1,6 +1,6 @@
 import type { Appointment } from '@chairday/domain';
 
-export interface SeriesGroup<Item> {
+interface SeriesGroup<Item> {
   /** The item with the earliest appointment. It represents the group. */
   first: Item;
   count: number;

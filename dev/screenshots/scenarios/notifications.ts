@@ -98,26 +98,21 @@ async function openFailedMessage(app: AppPage): Promise<void> {
   await app.find('button', 'Send from this phone').waitFor();
 }
 
+async function openFailedInvitation(app: AppPage): Promise<void> {
+  await openNotifications(app);
+  await app.press('button', /Invitation not sent/);
+}
+
+async function openHistory(app: AppPage): Promise<void> {
+  await openFailedMessage(app);
+  await app.press('button', /see history/);
+}
+
 export const scenarios: Scenario[] = [
   { name: 'bell', tallHeight: 1200, createShop: createNotifiedShop },
-  {
-    name: 'failed-invitation',
-    createShop: createFailedInvitationShop,
-    run: async (app) => {
-      await openNotifications(app);
-      await app.press('button', /Invitation not sent/);
-    },
-  },
   { name: 'list', isMain: true, createShop: createNotifiedShop, run: openNotifications },
   { name: 'empty', collections: ['member_alerts'], createShop: createLiveTestShop, run: openNotifications },
   { name: 'failed-message', isMain: true, createShop: createNotifiedShop, run: openFailedMessage },
-  {
-    name: 'history',
-    isMain: true,
-    createShop: createNotifiedShop,
-    run: async (app) => {
-      await openFailedMessage(app);
-      await app.press('button', /see history/);
-    },
-  },
+  { name: 'failed-invitation', createShop: createFailedInvitationShop, run: openFailedInvitation },
+  { name: 'history', isMain: true, createShop: createNotifiedShop, run: openHistory },
 ];

@@ -3,11 +3,11 @@ import * as z from 'zod';
 export const messageChannelSchema = z.enum(['sms', 'email']);
 export type MessageChannel = z.output<typeof messageChannelSchema>;
 
-export const messageKindSchema = z.enum(['confirmed', 'rescheduled', 'cancelled', 'reminder', 'portal_invite']);
+const messageKindSchema = z.enum(['confirmed', 'rescheduled', 'cancelled', 'reminder', 'portal_invite']);
 export type MessageKind = z.output<typeof messageKindSchema>;
 
 /** Codes, because a provider's own error text can contain the recipient's address. */
-export const deliveryErrorSchema = z.enum([
+const deliveryErrorSchema = z.enum([
   'not_configured',
   'rejected',
   'unreachable',

@@ -1,7 +1,7 @@
 import type { MemberAlertKind } from '../member-alert';
 import type { MessageKind } from '../notification-log';
 
-export interface AppointmentValues {
+interface AppointmentValues {
   date: string;
   time: string;
   worker: string;

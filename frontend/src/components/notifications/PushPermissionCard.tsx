@@ -5,7 +5,6 @@ import { StyleSheet } from 'react-native';
 import { useUnreadCount } from '../../api/notifications';
 import { useDismissPushPromptMutation, useEnablePushMutation, usePushStatusQuery } from '../../api/push-registration';
 import { useShop } from '../../hooks/use-shop';
-import { SPACING } from '../../theme';
 import { Button, Card, ListRow, Row } from '../ui';
 
 /**
