@@ -14,7 +14,7 @@ const LAUNCH_TIMEOUT_MS = 60_000;
 
 /** What the browser and Firestore log about a failed request. A refusal is one too, so these are not defects. */
 const NETWORK_ERROR_PATTERN =
-  /^Failed to load resource|Could not reach Cloud Firestore|WebChannelConnection|RestConnection/;
+  /^Failed to load resource|Could not reach Cloud Firestore|WebChannelConnection|RestConnection|RPC_ERROR/;
 
 /** Phone features that React Native for Web lacks and logs an error about. */
 const PREVIEW_LIMIT_PATTERN = /^(Invalid style property of "direction"|BackHandler is not supported)/;

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
 import { useBookingLink } from '../../hooks/use-booking-link';
 import { useShop } from '../../hooks/use-shop';
 import { isolateLtr } from '../../i18n/language-context';
 import { openLink } from '../../services/contact-links';
 import { LIGHT_COLORS, RADIUS, SPACING } from '../../theme';
 import { Button, Card, Column, Notice, Row, Sheet, Text } from '../ui';
+import { QrCode } from './QrCode';
 
 const CODE_SIZE = 200;
 
@@ -41,12 +41,7 @@ export function BookingLinkSheet(): ReactNode {
         <Column gap="xs" align="center">
           {/* Scanners expect dark modules on a light ground, so the code ignores the dark theme. */}
           <View accessible role="img" aria-label={t('portal.link.code')} style={styles.code}>
-            <QRCode
-              value={url}
-              size={CODE_SIZE}
-              color={LIGHT_COLORS.textPrimary}
-              backgroundColor={LIGHT_COLORS.surface}
-            />
+            <QrCode text={url} size={CODE_SIZE} color={LIGHT_COLORS.textPrimary} />
           </View>
           <Text variant="header" isCentered>
             {shop.name}

@@ -17,7 +17,7 @@ function getInitials(name: string): string {
 }
 
 function getFill(name: string): string | undefined {
-  const hash = Array.from(name).reduce((total, letter) => total + letter.charCodeAt(0), 0);
+  const hash = Array.from(name).reduce((total, letter) => (total * 41 + letter.charCodeAt(0)) % 101, 0);
   return AVATAR_FILLS[hash % AVATAR_FILLS.length];
 }
 
