@@ -1,8 +1,17 @@
-import type { ImportPreview } from '@chairday/domain';
+import { previewCustomerImportOperation, type ImportPreview } from '@chairday/domain';
 import { handleImportCustomers } from '../../src/customers/import-customers';
 import { handlePreviewCustomerImport } from '../../src/customers/preview-import';
 import { handleSaveCustomer } from '../../src/customers/save-customer';
-import { createHandlerContext, createTestCustomer, createTestShop, listDocuments, type TestShop } from '../support';
+import {
+  createCallableClient,
+  createHandlerContext,
+  createLiveTestShop,
+  createTestCustomer,
+  createTestShop,
+  listDocuments,
+  type TestShop,
+} from '../support';
+import { createWorkbook } from './test-files';
 
 const NORA = { name: 'Nora Hale', phone: '+4915100000201', email: null, notes: '' };
 const OMAR = { name: 'Omar Reed', phone: null, email: null, notes: '' };
@@ -77,4 +86,25 @@ test('an import writes no collection but customers, so it sends no message', asy
 
   const collections = await testShop.db.doc(`shops/${testShop.shop.id}`).listCollections();
   expect(collections.map(({ id }) => id).sort()).toEqual(['customers', 'members']);
+});
+
+test('the bundled callable loads the parser and reads a workbook', async () => {
+  const { owner, shop } = await createLiveTestShop();
+  const client = await createCallableClient(owner, shop.id);
+  const content_base64 = Buffer.from(
+    createWorkbook({
+      Clients: [
+        ['Name', 'Phone'],
+        ['Nora Hale', 4915100000201],
+      ],
+    }),
+  ).toString('base64');
+
+  const preview = await client.call(previewCustomerImportOperation, {
+    file_name: 'a.xlsx',
+    content_base64,
+    mapping: null,
+  });
+
+  expect(preview.new_customers).toEqual([NORA]);
 });

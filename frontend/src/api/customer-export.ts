@@ -1,14 +1,9 @@
-import { getDatesInterval, type Appointment, type Customer, type Worker } from '@chairday/domain';
+import { getDatesInterval, type Appointment, type Customer, type DateRange, type Worker } from '@chairday/domain';
 import { where } from 'firebase/firestore/lite';
 import { CUSTOMERS_BY_NAME } from './customer-search';
 import { readDocuments } from './read-documents';
 import { readAllPages } from './read-pages';
 import type { ShopScope } from './shop-scope';
-
-export interface ExportPeriod {
-  firstDate: string;
-  lastDate: string;
-}
 
 export function readAllCustomers(scope: ShopScope): Promise<Customer[]> {
   return readAllPages(scope, CUSTOMERS_BY_NAME);
@@ -17,7 +12,7 @@ export function readAllCustomers(scope: ShopScope): Promise<Customer[]> {
 /** The appointments of `period` in every status, by start, and the workers that they name. */
 export async function readPeriodAppointments(
   scope: ShopScope,
-  { firstDate, lastDate }: ExportPeriod,
+  { firstDate, lastDate }: DateRange,
   timeZone: string,
 ): Promise<{ appointments: Appointment[]; workers: Worker[] }> {
   const { start, end } = getDatesInterval(firstDate, lastDate, timeZone);

@@ -1,5 +1,6 @@
 import { emailSchema, normalizePhone } from '@chairday/domain';
 
+const MAX_PHONE_CELL_LENGTH = 200;
 const PLACEHOLDER_PATTERN = /^([\p{P}\s0]*|#?n\/?a|none|null|nan|unknown|no (phone|e-?mail))$/iu;
 const SCIENTIFIC_PATTERN = /^(\d)[.,](\d+)e\+?(\d+)$/i;
 
@@ -24,6 +25,7 @@ function removeSpreadsheetFormat(cell: string): string {
 
 /** The first readable number in a cell, which can list several and label them: "0151 2345678 (mum) / 030 123456". */
 export function parsePhoneCell(cell: string, country: string): string | null {
+  if (cell.length > MAX_PHONE_CELL_LENGTH) return null;
   const listedTexts = removeSpreadsheetFormat(cell).split(/:::|[;,|\n]/);
   // A slash separates two numbers, or an area code from the rest.
   const candidates = listedTexts.flatMap((text) => {

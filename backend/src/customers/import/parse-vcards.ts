@@ -9,6 +9,7 @@ export const CARD_START_PATTERN = /^(?=\ufeff?BEGIN:VCARD)/im;
 // vcf unfolds indented lines, but not the soft line breaks of version 2.1.
 const SOFT_BREAK_LINES_PATTERN = /^[^:\n]{0,200}QUOTED-PRINTABLE[^:\n]{0,200}:(?:.*= *\n)+/gim;
 
+const valueSchema = z.string().default('');
 const parametersSchema = z.object({
   type: z.union([z.string(), z.array(z.string())]).default([]),
   encoding: z.string().default(''),
@@ -24,7 +25,7 @@ function listValues(card: VCard, propertyName: string): CardValue[] {
   return [card.get(propertyName) ?? []].flat().map((property) => {
     const { type, encoding, charset } = parametersSchema.parse(property);
     const types = [type].flat();
-    const text = z.string().default('').parse(property.valueOf());
+    const text = valueSchema.parse(property.valueOf());
     const isQuotedPrintable = [...types, encoding.toLowerCase()].includes('quoted-printable');
     return { types, text: isQuotedPrintable ? new TextDecoder(charset).decode(libqp.decode(text)) : text };
   });

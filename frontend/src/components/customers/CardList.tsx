@@ -13,7 +13,7 @@ interface CardListProps<Item> {
   header?: ReactElement;
   empty?: ReactElement;
   footer?: ReactElement | null;
-  /** The height that a bar or a floating button covers. */
+  /** The height that the tab bar covers. */
   bottomInset?: number;
   onEndReached?: () => void;
   onRefresh?: () => Promise<unknown>;

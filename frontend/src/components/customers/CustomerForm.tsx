@@ -29,8 +29,9 @@ export function CustomerForm({ customer }: { customer: Customer | null }): React
   const navigation = useShopNavigation();
   const { form, isSaving, saveError, saveCustomer } = useCustomerForm(customer);
   const { control, formState, setFocus } = form;
-  const leaveScreen = useDiscardGuard(formState.isDirty);
-  const isPhoneReplaced = Boolean(customer?.phone) && formState.dirtyFields.phone;
+  const { isDirty, dirtyFields } = formState;
+  const leaveScreen = useDiscardGuard(isDirty);
+  const isPhoneReplaced = Boolean(customer?.phone) && dirtyFields.phone;
 
   function showSavedCustomer({ id, name }: Customer): void {
     showToast({ message: t('customers.form.saved', { name }) });

@@ -6,8 +6,9 @@ import { useWorkersQuery } from '../../api/workers';
 import { useCurrentMinute } from '../../hooks/use-clock';
 import { useFormatter } from '../../hooks/use-formatter';
 import { useShop } from '../../hooks/use-shop';
+import { joinDetails } from '../../i18n/join-details';
 import { ListCard, ListRow, Notice } from '../ui';
-import { joinDetails, useCustomerText } from './use-customer-text';
+import { useCustomerText } from './use-customer-text';
 
 export function DueBackNotice({ customer: { summary } }: { customer: Customer }): ReactNode {
   const { t } = useTranslation();

@@ -4,9 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useFormatter } from '../../hooks/use-formatter';
 import { useShop } from '../../hooks/use-shop';
+import { joinDetails } from '../../i18n/join-details';
 import { openDialer, openWhatsApp } from '../../services/contact-links';
 import { SPACING, type ColorName } from '../../theme';
-import { Avatar, Badge, Button, Column, Divider, HeaderCard, Row, Text } from '../ui';
+import { Avatar, Button, Column, Divider, HeaderCard, Row, Text } from '../ui';
+
+const LONG_NAME_LENGTH = 20;
 
 function Figure({ label, value, color }: { label: string; value: string; color?: ColorName }): ReactNode {
   return (
@@ -30,11 +33,18 @@ export function CustomerHeader({ customer }: { customer: Customer }): ReactNode 
       <Row gap="md">
         <Avatar name={name} size={56} />
         <Column isFlexible>
-          <Text variant="title" role="heading" maxFontSizeMultiplier={1.5}>
+          <Text
+            variant={name.length > LONG_NAME_LENGTH ? 'header' : 'title'}
+            role="heading"
+            maxFontSizeMultiplier={1.5}
+          >
             {name}
           </Text>
           <Text variant="secondary" color="textSecondary" selectable>
-            {phone === null ? t('customers.noPhone') : formatPhone(phone)}
+            {joinDetails(
+              phone === null ? t('customers.noPhone') : formatPhone(phone),
+              customer.is_guest && t('customers.guest'),
+            )}
           </Text>
           {email !== null && (
             <Text variant="secondary" color="textSecondary" selectable>
@@ -42,7 +52,6 @@ export function CustomerHeader({ customer }: { customer: Customer }): ReactNode 
             </Text>
           )}
         </Column>
-        {customer.is_guest && <Badge tone="neutral" label={t('customers.guest')} />}
       </Row>
       <Divider />
       <Row gap="lg" align="flex-start" wraps>

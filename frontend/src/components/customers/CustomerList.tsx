@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCustomerListQuery, type CustomerFilter } from '../../api/customer-search';
 import { useShopNavigation } from '../../navigation/routes';
-import { EmptyState, FLOATING_BUTTON_SIZE, ListSkeleton, QueryContent, useBottomInset } from '../ui';
+import { EmptyState, ListSkeleton, QueryContent, useBottomInset } from '../ui';
 import { CardList } from './CardList';
 import { CustomerRow, DueCustomerRow } from './CustomerRow';
 import { LoadMoreButton } from './LoadMoreButton';
@@ -69,7 +69,7 @@ export function CustomerList({ searchText, filter }: { searchText: string; filte
         </QueryContent>
       }
       footer={<LoadMoreButton query={query} />}
-      bottomInset={bottomInset + FLOATING_BUTTON_SIZE}
+      bottomInset={bottomInset}
       onEndReached={query.loadMore}
       onRefresh={query.refetch}
     />

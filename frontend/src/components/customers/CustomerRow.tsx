@@ -3,9 +3,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../hooks/use-formatter';
 import { useShop } from '../../hooks/use-shop';
+import { joinDetails } from '../../i18n/join-details';
 import { openWhatsApp } from '../../services/contact-links';
 import { Avatar, Badge, IconButton, ListRow, type ListRowProps } from '../ui';
-import { joinDetails, useCustomerText } from './use-customer-text';
+import { useCustomerText } from './use-customer-text';
 
 interface CustomerRowProps extends Partial<ListRowProps> {
   customer: Customer;

@@ -5,11 +5,11 @@ import { useCustomerVisitsQuery } from '../../api/customers';
 import { useWorkersQuery } from '../../api/workers';
 import { useToday } from '../../hooks/use-clock';
 import { useFormatter } from '../../hooks/use-formatter';
+import { joinDetails } from '../../i18n/join-details';
 import { AppointmentDetailSheet } from '../appointment/AppointmentDetailSheet';
 import { StatusBadge } from '../appointment/StatusBadge';
 import { ListCard, ListRow, ListSkeleton, openSheet, QueryContent, Section, Text } from '../ui';
 import { LoadMoreButton } from './LoadMoreButton';
-import { joinDetails } from './use-customer-text';
 
 function VisitRow({ appointment }: { appointment: Appointment }): ReactNode {
   const { formatDay, formatList, formatMoney, formatTime } = useFormatter();

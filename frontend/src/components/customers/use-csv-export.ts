@@ -1,7 +1,7 @@
-import { createAppointmentsCsv, createCustomersCsv, type ExportColumn } from '@chairday/domain';
+import { createAppointmentsCsv, createCustomersCsv, type DateRange, type ExportColumn } from '@chairday/domain';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { readAllCustomers, readPeriodAppointments, type ExportPeriod } from '../../api/customer-export';
+import { readAllCustomers, readPeriodAppointments } from '../../api/customer-export';
 import { useShopScope } from '../../api/shop-scope';
 import { useToday } from '../../hooks/use-clock';
 import { useShop } from '../../hooks/use-shop';
@@ -10,7 +10,7 @@ import { showToast } from '../ui';
 
 interface CsvExport {
   customersExport: UseMutationResult<void, Error, void>;
-  appointmentsExport: UseMutationResult<void, Error, ExportPeriod>;
+  appointmentsExport: UseMutationResult<void, Error, DateRange>;
 }
 
 /** Each export reads its rows, then offers the file through the share sheet. */
@@ -35,7 +35,7 @@ export function useCsvExport(): CsvExport {
     else await shareFile(`customers-${today}.csv`, createCustomersCsv(customers, shop, getColumnTitle));
   }
 
-  async function exportAppointments(period: ExportPeriod): Promise<void> {
+  async function exportAppointments(period: DateRange): Promise<void> {
     const { appointments, workers } = await readPeriodAppointments(scope, period, shop.timezone);
     if (appointments.length === 0) {
       showToast({ message: t('customers.transfer.noAppointments') });

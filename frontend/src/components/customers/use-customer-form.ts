@@ -49,15 +49,13 @@ export function useCustomerForm(customer: Customer | null): CustomerForm {
     [country],
   );
   const form = useZodForm(schema, toInput(expectedDetails));
-  // react-hook-form tracks the changed fields only after a render has read them, and `keepDirtyValues` needs them.
-  const { dirtyFields } = form.formState;
 
   /** Shows the other device's values in the fields that were not changed here. */
   function adoptCurrentDetails(error: Error): void {
     if (!isRefusal(error, 'outdated_copy')) return;
     const currentDetails = customerDetailsSchema.parse(error.details.current_details);
     setExpectedDetails(currentDetails);
-    form.reset(toInput(currentDetails), { keepDirtyValues: Object.keys(dirtyFields).length > 0 });
+    form.reset(toInput(currentDetails), { keepDirtyValues: true });
   }
 
   return {

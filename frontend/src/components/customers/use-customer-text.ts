@@ -1,6 +1,7 @@
 import type { Customer } from '@chairday/domain';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../hooks/use-formatter';
+import { joinDetails } from '../../i18n/join-details';
 
 const DAYS_PER_WEEK = 7;
 
@@ -11,10 +12,6 @@ interface CustomerText {
   describeCustomer: (customer: Customer) => string;
   /** "Every 3 weeks", or null for a customer without a usual interval. */
   describeInterval: (customer: Customer) => string | null;
-}
-
-export function joinDetails(...details: (string | null | undefined)[]): string {
-  return details.filter(Boolean).join(' · ');
 }
 
 export function useCustomerText(): CustomerText {

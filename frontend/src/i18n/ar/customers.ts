@@ -106,8 +106,6 @@ export const customers: Translation<typeof source> = {
     exportCustomersHint: 'الجميع، في ملف CSV يفتحه Excel',
     exportAppointments: 'تصدير المواعيد',
     exportAppointmentsHint: 'فترة تختارها، في ملف CSV',
-    from: 'من',
-    to: 'إلى',
     thisMonth: 'هذا الشهر',
     lastMonth: 'الشهر الماضي',
     thisYear: 'هذه السنة',

@@ -92,8 +92,6 @@ export const customers = {
     exportCustomersHint: 'Everyone, as a CSV file for Excel',
     exportAppointments: 'Export appointments',
     exportAppointmentsHint: 'A period of your choice, as a CSV file',
-    from: 'From',
-    to: 'To',
     thisMonth: 'This month',
     lastMonth: 'Last month',
     thisYear: 'This year',

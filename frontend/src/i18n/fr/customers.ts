@@ -95,8 +95,6 @@ export const customers: Translation<typeof source> = {
     exportCustomersHint: 'Tous, dans un fichier CSV pour Excel',
     exportAppointments: 'Exporter les rendez-vous',
     exportAppointmentsHint: 'La période de votre choix, en CSV',
-    from: 'Du',
-    to: 'Au',
     thisMonth: 'Ce mois-ci',
     lastMonth: 'Le mois dernier',
     thisYear: 'Cette année',

@@ -1,9 +1,10 @@
 import type { ImportPreview } from '@chairday/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { joinDetails } from '../../../i18n/join-details';
 import { createThemedStyles, RADIUS, SPACING } from '../../../theme';
 import { Avatar, ListRow, Row, Text, Touchable } from '../../ui';
-import { joinDetails, useCustomerText } from '../use-customer-text';
+import { useCustomerText } from '../use-customer-text';
 
 const GROUPS = ['new_customers', 'duplicates', 'rejected_rows'] as const;
 
