@@ -18,7 +18,7 @@ import { useCurrentMinute, useToday } from '../../hooks/use-clock';
 import { useFormatter } from '../../hooks/use-formatter';
 import { useShop } from '../../hooks/use-shop';
 import { NewAppointmentSheet } from '../booking/NewAppointmentSheet';
-import { Chip, ListCard, ListRow, ListSkeleton, openSheet } from '../ui';
+import { Chip, combineQueries, ListCard, ListRow, ListSkeleton, openSheet } from '../ui';
 
 /** Enough to pass a weekend or two days off. */
 const SEARCH_DAY_COUNT = 3;
@@ -30,7 +30,7 @@ function useVisitTimeFormatter(): (start: number) => string {
   return (start) => `${formatDay(toDate(start, timezone), today)} ${formatTime(start)}`;
 }
 
-function OfferRow({ appointment, customer }: { appointment: Appointment; customer: Customer }): ReactNode {
+function OfferCard({ appointment, customer }: { appointment: Appointment; customer: Customer }): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
   const formatVisitTime = useVisitTimeFormatter();
@@ -38,8 +38,15 @@ function OfferRow({ appointment, customer }: { appointment: Appointment; custome
   const now = useCurrentMinute();
   const intervalDays = customer.summary.usual_interval_days;
   const firstDate = getNextVisitDate(appointment.date, intervalDays, toDate(now, timeZone));
-  const schedule = useAvailabilityQuery(firstDate, addDays(firstDate, SEARCH_DAY_COUNT - 1)).data;
-  const services = (useServicesQuery().data ?? []).filter(
+  const { data, error } = combineQueries({
+    schedule: useAvailabilityQuery(firstDate, addDays(firstDate, SEARCH_DAY_COUNT - 1)),
+    services: useServicesQuery(),
+  });
+  // After a failed read the offer names only the date, and the booking form finds the slots.
+  if (data === undefined && !error) return <ListSkeleton rowCount={1} />;
+
+  const schedule = data?.schedule;
+  const services = (data?.services ?? []).filter(
     (service) => isOffered(service) && appointment.services.some((booked) => booked.service_id === service.id),
   );
   const worker = schedule?.workers.find(({ id, active }) => active && id === appointment.worker_id);
@@ -69,19 +76,21 @@ function OfferRow({ appointment, customer }: { appointment: Appointment; custome
   }
 
   return (
-    <ListRow
-      icon="repeat"
-      title={t('sales.nextVisit.title')}
-      subtitle={describeOffer()}
-      action={
-        <Chip
-          label={t('sales.nextVisit.book')}
-          aria-label={t('sales.nextVisit.title')}
-          requiresConnection
-          onPress={openBookingSheet}
-        />
-      }
-    />
+    <ListCard>
+      <ListRow
+        icon="repeat"
+        title={t('sales.nextVisit.title')}
+        subtitle={describeOffer()}
+        action={
+          <Chip
+            label={t('sales.nextVisit.book')}
+            aria-label={t('sales.nextVisit.title')}
+            requiresConnection
+            onPress={openBookingSheet}
+          />
+        }
+      />
+    </ListCard>
   );
 }
 
@@ -93,13 +102,11 @@ export function NextVisitOffer({ appointment }: { appointment: Appointment }): R
   if (customer === undefined) return isLoading && <ListSkeleton rowCount={1} />;
 
   const { next_visit_at } = customer.summary;
+  if (next_visit_at === null || next_visit_at <= appointment.start)
+    return <OfferCard appointment={appointment} customer={customer} />;
   return (
     <ListCard>
-      {next_visit_at !== null && next_visit_at > appointment.start ? (
-        <ListRow icon="checkmark" title={t('sales.nextVisit.booked')} subtitle={formatVisitTime(next_visit_at)} />
-      ) : (
-        <OfferRow appointment={appointment} customer={customer} />
-      )}
+      <ListRow icon="checkmark" title={t('sales.nextVisit.booked')} subtitle={formatVisitTime(next_visit_at)} />
     </ListCard>
   );
 }

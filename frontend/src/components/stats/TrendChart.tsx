@@ -11,6 +11,7 @@ const TOP_INSET = 26;
 const BASELINE_Y = HEIGHT - 6;
 const SIDE_INSET = 12;
 const MIN_LABEL_SPACING = 26;
+const LABEL_CHARACTER_WIDTH = 5.5;
 
 interface TrendChartProps {
   /** One for each position on the axis. */
@@ -40,6 +41,7 @@ export function TrendChart({ axisLabels, values, previousValues, describePoint, 
   const selectedValue = values[selectedIndex];
   const selectedX = getX(selectedIndex);
   const labels = axisLabels.map((text, index) => ({ x: getX(index), text }));
+  const labelSpacing = Math.max(MIN_LABEL_SPACING, ...axisLabels.map((text) => text.length * LABEL_CHARACTER_WIDTH));
 
   return (
     <View>
@@ -95,7 +97,7 @@ export function TrendChart({ axisLabels, values, previousValues, describePoint, 
           </>
         )}
       </ChartCanvas>
-      <AxisLabels labels={selectFittingLabels(labels, width, MIN_LABEL_SPACING)} />
+      <AxisLabels labels={selectFittingLabels(labels, width, labelSpacing)} />
       {selectedValue !== undefined && (
         // The two spacers keep the text over its point without letting it leave the chart.
         <View aria-hidden style={styles.readout}>

@@ -71,7 +71,7 @@ export const stats: Translation<typeof source> = {
   bookedShare: 'وقت العمل المحجوز',
   bookedShareDetail: '{{booked}} من {{working}}',
   noShowRate: 'نسبة الغياب',
-  noShowDetail_zero: 'لا غيابات',
+  noShowDetail_zero: '{{count}} غياب كلّف {{amount}}',
   noShowDetail_one: 'غياب واحد كلّف {{amount}}',
   noShowDetail_two: 'غيابان كلّفا {{amount}}',
   noShowDetail_few: '{{count}} غيابات كلّفت {{amount}}',
