@@ -1,18 +1,27 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useToday } from '../../hooks/use-clock';
-import { SHADOWS, SPACING } from '../../theme';
+import { MOTION_DURATION_MS, SHADOWS, SPACING } from '../../theme';
 import { NewAppointmentSheet } from '../booking/NewAppointmentSheet';
-import { Chip, IconButton, openSheet } from '../ui';
+import { Chip, IconButton, openSheet, useToastStore } from '../ui';
 import type { ScheduleView } from './use-schedule-view';
+
+/** The height that a toast of two lines covers. */
+const TOAST_CLEARANCE = 100;
 
 export function FloatingActions({ schedule: { view, selectDate } }: { schedule: ScheduleView }): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
   const date = view.date < today ? today : view.date;
+  const offset = useToastStore(({ toast }) => (toast === null ? 0 : -TOAST_CLEARANCE));
+  const offsetStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: withTiming(offset, { duration: MOTION_DURATION_MS }) }],
+  }));
+
   return (
-    <View style={styles.actions}>
+    <Animated.View style={[styles.actions, offsetStyle]}>
       {view.date !== today && (
         <Chip
           label={t('common.today')}
@@ -29,7 +38,7 @@ export function FloatingActions({ schedule: { view, selectDate } }: { schedule: 
         requiresConnection
         onPress={() => openSheet(<NewAppointmentSheet date={date} workerId={view.workerId ?? undefined} />)}
       />
-    </View>
+    </Animated.View>
   );
 }
 

@@ -13,6 +13,7 @@ import { AppointmentSearchSheet } from './AppointmentSearchSheet';
 import { openAppointment } from './open-appointment';
 import { StatusFilterChip } from './StatusFilterControls';
 import type { ScheduleView } from './use-schedule-view';
+import { useStripStart } from './use-strip-start';
 
 function MonthButton({ date, onSelect }: { date: string; onSelect: (date: string) => void }): ReactNode {
   const { t } = useTranslation();
@@ -42,6 +43,7 @@ export function ScheduleToolbar({
 }): ReactNode {
   const { t } = useTranslation();
   const { view, selectDate, selectWorker, selectStatusFilter, revealAppointment } = schedule;
+  const stripStart = useStripStart(view.date);
   const workerChoices = workers.length > 1 ? [{ id: null, name: t('schedule.allWorkers') }, ...workers] : [];
 
   function showAppointment(appointment: Appointment): void {
@@ -60,7 +62,7 @@ export function ScheduleToolbar({
           onPress={() => openSheet(<AppointmentSearchSheet onSelect={showAppointment} />)}
         />
       </Row>
-      <DayStrip date={view.date} onSelect={selectDate} />
+      <DayStrip date={view.date} firstDate={stripStart} onSelect={selectDate} />
       <ChipBar>
         <StatusFilterChip value={view.statusFilter} onChange={selectStatusFilter} />
         {workerChoices.map(({ id, name }) => (

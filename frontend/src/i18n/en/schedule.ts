@@ -14,7 +14,7 @@ export const schedule = {
   blocked: 'Blocked',
   messageFailed: 'Message not delivered',
   dragHint: 'Hold and drag to move it.',
-  emptyDay: 'Nothing booked. Hold a free time to add.',
+  emptyDay: 'Nothing booked yet. Touch and hold a time to book it.',
   moved: '{{name}} moved to {{time}} with {{worker}}',
   filter: {
     title: 'Filter by status',

@@ -17,7 +17,7 @@ export const schedule: Translation<typeof source> = {
   blocked: 'Bloqué',
   messageFailed: 'Message non remis',
   dragHint: 'Maintenez et faites glisser pour le déplacer.',
-  emptyDay: 'Rien de prévu. Maintenez un créneau pour ajouter.',
+  emptyDay: 'Rien de prévu. Appuyez longuement sur un créneau pour le réserver.',
   moved: '{{name}} passe à {{time}} avec {{worker}}',
   filter: {
     title: 'Filtrer par statut',
