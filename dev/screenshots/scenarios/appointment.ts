@@ -37,7 +37,7 @@ function createStepScenario(name: string, buttonName: string | RegExp): Scenario
   return {
     name,
     createShop: createShopWithSeries,
-    run: async (app) => {
+    run: async (app: AppPage): Promise<void> => {
       await openDetail(app);
       await app.page.getByRole('dialog').getByRole('button', { name: buttonName }).click();
     },
@@ -56,7 +56,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'undone',
     createShop: createShopWithSeries,
-    run: async (app) => {
+    run: async (app: AppPage): Promise<void> => {
       await openDetail(app);
       await app.press('button', 'No-show');
       await app.press('button', 'Undo');
@@ -66,7 +66,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'note-saved',
     createShop: () => createShopWithSeries('09:00', 'no_show'),
-    run: async (app) => {
+    run: async (app: AppPage): Promise<void> => {
       await openDetail(app);
       await app.press('button', /^\W*Note$/);
       await app.type('Note for this appointment', 'Called at noon to apologise');

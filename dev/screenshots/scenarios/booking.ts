@@ -58,12 +58,12 @@ export const scenarios: Scenario[] = [
   { name: 'form', isMain: true, run: (app) => openBooking(app) },
   {
     name: 'guest',
-    createShop: async () => {
+    createShop: async (): Promise<BookableShop> => {
       const testShop = await createLiveBookableShop();
       await createTestCustomer(testShop, { name: 'Mia Keller', phone: '+4915100000142' });
       return testShop;
     },
-    run: async (app) => {
+    run: async (app: AppPage): Promise<void> => {
       await app.press('button', /^\W*Book$/);
       await app.press('button', 'New guest');
       await app.type('Name', 'Ben Keller');
@@ -74,7 +74,7 @@ export const scenarios: Scenario[] = [
   ...Object.entries({ services: 'All services', repeat: 'Does not repeat', note: 'Add note' }).map(
     ([name, buttonName]): Scenario => ({
       name,
-      run: async (app) => {
+      run: async (app: AppPage): Promise<void> => {
         await openBooking(app);
         await app.press('button', buttonName);
       },
@@ -83,7 +83,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'override',
     createShop: createLiveBookableShop,
-    run: async (app) => {
+    run: async (app: AppPage): Promise<void> => {
       await openBooking(app, 'Jonas Weber');
       await app.press('button', 'Other time');
       await app.press('button', '19:00');
@@ -94,7 +94,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'series-skipped',
     createShop: createShopWithConflict,
-    run: async (app) => {
+    run: async (app: AppPage): Promise<void> => {
       await openWeeklyPreview(app);
       await app.press('button', 'Book 3 appointments');
       await app.find('heading', '1 date was skipped').waitFor();
@@ -103,7 +103,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'save-failed',
     createShop: createLiveBookableShop,
-    run: async (app) => {
+    run: async (app: AppPage): Promise<void> => {
       await openBooking(app, 'Jonas Weber');
       await app.press('button', '15:00');
       await app.network.failCalls('saveAppointment');
@@ -117,7 +117,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'walk-in',
     isMain: true,
-    run: async (app) => {
+    run: async (app: AppPage): Promise<void> => {
       await app.press('button', /^\W*Walk-in$/);
       await app.press('checkbox', 'Beard trim');
     },

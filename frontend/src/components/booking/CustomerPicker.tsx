@@ -4,11 +4,9 @@ import { StyleSheet } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 import { useCustomerSearchQuery } from '../../api/customer-search';
 import { SPACING } from '../../theme';
-import { CustomerRow } from '../customers/CustomerRow';
 import {
   Chip,
   Column,
-  ListCard,
   OfflineBanner,
   openSheet,
   QueryContent,
@@ -19,7 +17,8 @@ import {
   Text,
   useCloseSheet,
 } from '../ui';
-import { toBookingCustomer, type BookingCustomer } from './booking-draft';
+import type { BookingCustomer } from './booking-draft';
+import { CustomerOptions } from './CustomerOptions';
 import { GuestSheet } from './GuestSheet';
 
 interface CustomerPickerProps {
@@ -60,16 +59,7 @@ export function CustomerPicker({ onSelect }: CustomerPickerProps): ReactNode {
                   {t(isSearching ? 'booking.customer.noMatches' : 'booking.customer.empty')}
                 </Text>
               ) : (
-                <ListCard>
-                  {customers.map((customer) => (
-                    <CustomerRow
-                      trailing={null}
-                      key={customer.id}
-                      customer={customer}
-                      onPress={() => onSelect(toBookingCustomer(customer))}
-                    />
-                  ))}
-                </ListCard>
+                <CustomerOptions customers={customers} onSelect={onSelect} />
               )
             }
           </QueryContent>

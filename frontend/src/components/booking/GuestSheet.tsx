@@ -6,10 +6,10 @@ import * as z from 'zod';
 import { useCustomerSearchQuery } from '../../api/customer-search';
 import { useShop } from '../../hooks/use-shop';
 import { useZodForm } from '../../hooks/use-zod-form';
-import { CustomerRow } from '../customers/CustomerRow';
 import { FormTextField } from '../form/FormTextField';
-import { Button, ListCard, Section, Sheet, useCloseSheet } from '../ui';
-import { toBookingCustomer, type BookingCustomer } from './booking-draft';
+import { Button, Section, Sheet, useCloseSheet } from '../ui';
+import type { BookingCustomer } from './booking-draft';
+import { CustomerOptions } from './CustomerOptions';
 
 interface GuestSheetProps {
   /** What was typed in the search field. It starts the name, or the phone when it has no letter. */
@@ -23,16 +23,7 @@ function PhoneMatches({ phone, onSelect }: { phone: string; onSelect: GuestSheet
   if (matches.length === 0) return null;
   return (
     <Section title={t('booking.guest.samePhone')}>
-      <ListCard>
-        {matches.map((customer) => (
-          <CustomerRow
-            trailing={null}
-            key={customer.id}
-            customer={customer}
-            onPress={() => onSelect(toBookingCustomer(customer))}
-          />
-        ))}
-      </ListCard>
+      <CustomerOptions customers={matches} onSelect={onSelect} />
     </Section>
   );
 }

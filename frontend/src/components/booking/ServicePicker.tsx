@@ -3,19 +3,8 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../hooks/use-formatter';
 import { joinDetails } from '../../i18n/join-details';
-import {
-  Button,
-  CheckRow,
-  Chip,
-  ChipBar,
-  ListCard,
-  openSheet,
-  Row,
-  Section,
-  Sheet,
-  TextButton,
-  useCloseSheet,
-} from '../ui';
+import { Button, CheckRow, ChipBar, ListCard, openSheet, Row, Section, Sheet, TextButton, useCloseSheet } from '../ui';
+import { ChoiceChip } from './ChoiceChip';
 
 const WRAPPED_CHIP_COUNT = 8;
 
@@ -87,11 +76,9 @@ export function ServicePicker({
     .map(({ service_id, name }) => {
       const isSelected = selectedIds.includes(service_id);
       return (
-        <Chip
+        <ChoiceChip
           key={service_id}
           role="checkbox"
-          aria-checked={isSelected}
-          aria-selected={undefined}
           label={name}
           icon={isSelected ? 'checkmark' : undefined}
           isSelected={isSelected}

@@ -1,7 +1,8 @@
 import { hasAllServices, type Worker } from '@chairday/domain';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Chip, ChipBar, Section } from '../ui';
+import { ChipBar, Section } from '../ui';
+import { ChoiceChip } from './ChoiceChip';
 
 /** The number of workers whose chips fit beside "Anyone" on a small phone. */
 const VISIBLE_WORKER_COUNT = 3;
@@ -31,11 +32,9 @@ export function WorkerPicker({ workers, serviceIds, workerId, onChange }: Worker
         {options.map(({ id, name, isQualified }) => {
           const isSelected = id === workerId || options.length === 1;
           return (
-            <Chip
+            <ChoiceChip
               key={id}
               role="radio"
-              aria-checked={isSelected}
-              aria-selected={undefined}
               label={name}
               isSelected={isSelected}
               isDisabled={!isQualified && !isSelected}
