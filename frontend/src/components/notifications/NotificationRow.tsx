@@ -49,12 +49,10 @@ function useRowContent(notification: NotificationItem): RowContent {
     return { icon: 'warning-outline', tone: 'warning', title: t(`notifications.failed.${kind}`), subtitle };
   }
   const { kind, customer_name, appointment_count: count } = notification;
-  const lines = [customer_name ?? t('common.walkIn'), formatSlot(notification)];
-  return {
-    ...ALERT_APPEARANCES[kind],
-    title: joinDetails(t(`notifications.alerts.${kind}`), count > 1 && t('notifications.appointmentCount', { count })),
-    subtitle: lines.join('\n'),
-  };
+  const name = customer_name ?? t('common.walkIn');
+  const summary = joinDetails(name, count > 1 && t('notifications.appointmentCount', { count }));
+  const subtitle = `${summary}\n${formatSlot(notification)}`;
+  return { ...ALERT_APPEARANCES[kind], title: t(`notifications.alerts.${kind}`), subtitle };
 }
 
 export function NotificationRow({
