@@ -32,13 +32,21 @@ export function createIdListSchema(maxCount: number): z.ZodArray<typeof idSchema
     .refine((ids) => new Set(ids).size === ids.length, createIssue('duplicate_item'));
 }
 
+/** Firestore rejects text that is not valid Unicode, such as half of an emoji that a length limit has cut. */
+function replaceLoneSurrogates(text: string): string {
+  return text.replace(/[\ud800-\udfff]/gu, '\ufffd');
+}
+
 export function createTextSchema(maxLength: number): z.ZodString {
-  return z.string().trim().max(maxLength);
+  return z.string().overwrite(replaceLoneSurrogates).trim().max(maxLength);
 }
 
 export const nameSchema = createTextSchema(LIMITS.nameLength).min(1);
 export const notesSchema = createTextSchema(LIMITS.notesLength);
 export const shortTextSchema = createTextSchema(LIMITS.shortTextLength);
 export const emailSchema = createTextSchema(LIMITS.emailLength).toLowerCase().min(1).pipe(z.email());
-export const urlSchema = z.url({ protocol: /^https?$/ }).max(LIMITS.urlLength);
+export const urlSchema = z
+  .url({ protocol: /^https?$/ })
+  .overwrite(replaceLoneSurrogates)
+  .max(LIMITS.urlLength);
 export const emptySchema = z.object({});

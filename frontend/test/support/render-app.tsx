@@ -10,7 +10,7 @@ import { getTestEnvironment } from '@chairday/dev/environments';
 import { createStoredSession } from '@chairday/dev/stored-session';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { render, screen, userEvent, waitFor } from '@testing-library/react-native';
-import { deleteApp } from 'firebase/app';
+import { deleteApp, setLogLevel } from 'firebase/app';
 import { getReactNativePersistence, signInWithEmailAndPassword } from 'firebase/auth';
 import { App } from '../../src/App';
 import type { AppServices } from '../../src/services/app-services';
@@ -106,6 +106,9 @@ export async function renderApp(options: RenderAppOptions = {}): Promise<Rendere
 export function createSecondDevice({ owner, shop }: TestShop): Promise<CallableClient> {
   return createCallableClient(owner, shop.id);
 }
+
+// Firestore logs each request that a cut network fails, possibly after the test has ended, which Jest treats as a failure.
+setLogLevel('silent');
 
 beforeEach(() => {
   // Replies from the emulators update the tree at any time, so React cannot expect every update inside act().
