@@ -67,17 +67,18 @@ test('one live booking on a day of 150 appointments renders only its own card', 
 test('scrolling and dragging within a row render no card, and entering a row renders only the dragged one', async () => {
   await openFullDay();
   const { onStart, onUpdate } = getByGestureTestId('timeline-hold').handlers;
-  // The first column's card at 09:00, twelve rows below 06:00.
-  const start = { x: 80, y: 12.5 * ROW_HEIGHT, absoluteX: 80, absoluteY: 400 };
+  // The first column's card at 12:00, 24 rows below 06:00.
+  const start = { x: 80, y: 24.5 * ROW_HEIGHT, absoluteX: 80, absoluteY: 400 };
 
-  const [card] = screen.getAllByLabelText(/^Walk-in, 09:00/);
-  for (let y = 0; y < 20; y += 1) {
+  const [card] = screen.getAllByLabelText(/^Walk-in, 12:00/);
+  fireEvent(card, 'layout', { nativeEvent: { layout: { width: 390, height: 500 } } });
+  for (let y = 250; y < 270; y += 1) {
     fireEvent.scroll(card, { nativeEvent: { contentOffset: { y } } });
   }
   expect(cardRenders).not.toHaveBeenCalled();
 
   onStart(start);
-  await screen.findByRole('button', { name: /^Walk-in, 09:00/, disabled: true });
+  await screen.findByRole('button', { name: /^Walk-in, 12:00/, disabled: true });
   cardRenders.mockClear();
   for (let distance = 1; distance <= 8; distance += 1) {
     onUpdate({ ...start, absoluteY: 400 + distance });
@@ -87,5 +88,5 @@ test('scrolling and dragging within a row render no card, and entering a row ren
 
   onUpdate({ ...start, absoluteY: 400 + ROW_HEIGHT });
   await waitUntil(() => cardRenders.mock.calls.length > 0);
-  expect(listRenderedIds()).toEqual(['0-0']);
+  expect(listRenderedIds()).toEqual(['0-12']);
 });

@@ -84,7 +84,10 @@ export function useCardDrag(
     const slot = offset ? getDropSlot(metrics, held.card, offset) : held.origin;
     const worker = layout.columns[slot.columnIndex]?.worker;
     const returnCard = (): void => setDrag({ ...held, phase: 'returning', slot: held.origin });
-    if (worker === undefined || isSameSlot(slot, held.origin)) return returnCard();
+    if (worker === undefined || isSameSlot(slot, held.origin)) {
+      returnCard();
+      return;
+    }
     moveAppointment(
       { appointment: held.card.appointment, worker, start: toInstant(date, slot.minute, timeZone) },
       {
