@@ -1,18 +1,24 @@
 import {
   appointmentStateSchema,
   needsSlotCheck,
-  summarizeWorkerDay,
+  Refusal,
   type AppointmentChangeResult,
   type AppointmentEvent,
-  type WorkerDaySlots,
 } from '@chairday/domain';
-import { FieldPath, type Transaction } from 'firebase-admin/firestore';
+import type { Transaction } from 'firebase-admin/firestore';
+import { logger } from 'firebase-functions/logger';
 import { refreshCustomerSummaries } from '../customers/refresh-summary';
 import { enqueueChangeMessages } from '../notifications/enqueue-change-messages';
 import { getShopCollection, listData, readRequiredDocuments, type ShopScope } from '../platform/firestore';
 import { allocateSlots, type Allocation } from './allocate-slots';
 import type { ChangeContext, ChangeRequest, CommittedChange } from './appointment-change';
-import { readScheduleRules, readWorkerDays } from './schedule-snapshot';
+import { readScheduleRules } from './schedule-snapshot';
+import { isStaleWorkerDayError, readWorkerDays, writeWorkerDay } from './worker-day-store';
+
+/** Each failed attempt means that another request has committed. */
+const MAX_ATTEMPT_COUNT = 10;
+
+type ChangeOutcome = CommittedChange & { customerIds: (string | null)[] };
 
 /** Events never change, so they are read outside the transaction and take no lock. */
 export async function readChangeEvents(scope: ShopScope, changeId: string): Promise<AppointmentEvent[]> {
@@ -59,22 +65,11 @@ function createCommittedChange(context: ChangeContext, changeId: string, allocat
   return { appointments: changes.map((change) => change.after), events, skipped: allocation.skipped };
 }
 
-function writeWorkerDay(transaction: Transaction, context: ChangeContext, day: WorkerDaySlots): void {
-  const workers = { [day.worker_id]: summarizeWorkerDay(day.rows, context.shop.timezone) };
-  transaction.set(getShopCollection(context, 'worker_day_slots').doc(day.id), day);
-  // mergeFields replaces this worker's entry whole, without reading the entries of other workers.
-  transaction.set(
-    getShopCollection(context, 'daily_stats').doc(day.date),
-    { date: day.date, workers },
-    { mergeFields: ['date', new FieldPath('workers', day.worker_id)] },
-  );
-}
-
 async function runChange(
   transaction: Transaction,
   context: ChangeContext,
   { changeId, createPlan }: ChangeRequest,
-): Promise<CommittedChange & { customerIds: (string | null)[] }> {
+): Promise<ChangeOutcome> {
   const eventCollection = getShopCollection(context, 'appointment_events');
   const firstEvent = (await transaction.get(eventCollection.doc(`${changeId}_0`))).data();
   if (firstEvent) {
@@ -85,21 +80,35 @@ async function runChange(
   const plan = await createPlan(transaction);
   const touched = plan.changes.flatMap(({ before, after }) => (before ? [before, after] : [after]));
   const checked = plan.changes.filter(needsSlotCheck).map((change) => change.after);
-  const [rules, storedDays] = await Promise.all([
+  const [rules, { days, updateTimes }] = await Promise.all([
     readScheduleRules(transaction, context, checked),
-    readWorkerDays(transaction, context, touched),
+    readWorkerDays(context, touched),
   ]);
-  const allocation = allocateSlots(context, plan, rules, storedDays);
+  const allocation = allocateSlots(context, plan, rules, days);
   const committed = createCommittedChange(context, changeId, allocation);
 
   for (const appointment of committed.appointments) {
     transaction.set(getShopCollection(context, 'appointments').doc(appointment.id), appointment);
   }
   for (const event of committed.events) transaction.create(eventCollection.doc(event.id), event);
-  for (const day of allocation.workerDays) writeWorkerDay(transaction, context, day);
+  for (const day of allocation.workerDays) writeWorkerDay(transaction, context, day, updateTimes.get(day.id));
   enqueueChangeMessages(transaction, context, committed);
   plan.writeRelatedDocuments?.(committed.appointments);
   return { ...committed, customerIds: touched.map((appointment) => appointment.customer_id) };
+}
+
+async function runChangeTransaction(context: ChangeContext, request: ChangeRequest): Promise<ChangeOutcome> {
+  for (let attemptCount = 1; ; attemptCount += 1) {
+    try {
+      return await context.db.runTransaction((transaction) => runChange(transaction, context, request));
+    } catch (error) {
+      if (!isStaleWorkerDayError(error)) throw error;
+      if (attemptCount < MAX_ATTEMPT_COUNT) continue;
+      // A missing index has the same status code, so the cause must reach the log.
+      logger.warn(`A change in shop ${context.shop.id} failed ${attemptCount} times`, error);
+      throw new Refusal('contention', `A slot document changed during each of ${attemptCount} attempts`);
+    }
+  }
 }
 
 /**
@@ -110,9 +119,7 @@ export async function commitAppointmentChange(
   context: ChangeContext,
   request: ChangeRequest,
 ): Promise<AppointmentChangeResult> {
-  const { appointments, skipped, customerIds } = await context.db.runTransaction((transaction) =>
-    runChange(transaction, context, request),
-  );
+  const { appointments, skipped, customerIds } = await runChangeTransaction(context, request);
   await refreshCustomerSummaries(context, customerIds);
   return { change_id: request.changeId, appointments, skipped };
 }

@@ -1,22 +1,14 @@
 import {
   getDatesInterval,
-  getWorkerDayId,
   type Absence,
   type Appointment,
   type Interval,
   type TimeBlock,
   type Worker,
-  type WorkerDaySlots,
 } from '@chairday/domain';
 import { Timestamp, type Query, type Transaction } from 'firebase-admin/firestore';
 import type { ShopContext } from '../platform/dependencies';
-import {
-  getShopCollection,
-  listData,
-  readRequiredDocuments,
-  readSnapshots,
-  type ShopScope,
-} from '../platform/firestore';
+import { getShopCollection, listData, readRequiredDocuments, type ShopScope } from '../platform/firestore';
 
 /** What the free slot rule needs besides the slot documents. */
 export interface ScheduleRules {
@@ -33,20 +25,6 @@ export function queryTimeBlocks(scope: ShopScope, { start, end }: Interval): Que
   return getShopCollection(scope, 'time_blocks')
     .where('end', '>', Timestamp.fromMillis(start))
     .where('start', '<', Timestamp.fromMillis(end));
-}
-
-/** Reads the slot document of each of `appointments`, which locks those days until the transaction ends. */
-export async function readWorkerDays(
-  transaction: Transaction,
-  scope: ShopScope,
-  appointments: readonly Appointment[],
-): Promise<WorkerDaySlots[]> {
-  const emptyDays = [...new Map(appointments.map((item) => [getWorkerDayId(item), item]))].map(
-    ([id, { worker_id, date }]) => ({ id, worker_id, date, rows: [] }),
-  );
-  const dayIds = emptyDays.map((day) => day.id);
-  const snapshots = await readSnapshots(transaction, getShopCollection(scope, 'worker_day_slots'), dayIds);
-  return emptyDays.map((emptyDay, index) => snapshots[index]?.data() ?? emptyDay);
 }
 
 export async function readScheduleRules(
