@@ -14,6 +14,7 @@ interface EmulatorOptions {
   environment: LocalEnvironment;
   bindHost: string;
   publicHost: string;
+  includesFunctions: boolean;
   /** Data is imported from and exported to this directory. Without it, the emulators start empty. */
   dataDirectory?: string;
   onCrash: (error: Error) => void;
@@ -70,7 +71,7 @@ export function startEmulators(options: EmulatorOptions): ChildServer {
     command: 'firebase',
     args: [
       'emulators:start',
-      ...['--only', 'auth,firestore,functions'],
+      ...['--only', options.includesFunctions ? 'auth,firestore,functions' : 'auth,firestore'],
       ...['--project', environment.projectId],
       ...['--config', writeEmulatorConfig(options)],
       ...getDataArguments(options.dataDirectory),

@@ -13,6 +13,8 @@ import { assertEmulatorPrerequisites, assertPortIsFree } from './prerequisites';
 interface LocalServerOptions {
   environment: LocalEnvironment;
   includesMetro: boolean;
+  /** False bundles the functions and leaves their port to the caller. The default is true. */
+  includesFunctions?: boolean;
   /** This machine's address on the local network. Without it, every server binds to loopback. */
   lanHost?: string;
 }
@@ -29,7 +31,8 @@ async function prepareFunctions(environment: LocalEnvironment): Promise<void> {
 }
 
 /** Starts the emulators, the inbox and optionally Metro. They stop when the script exits. */
-export async function startLocalServers({ environment, includesMetro, lanHost }: LocalServerOptions): Promise<void> {
+export async function startLocalServers(options: LocalServerOptions): Promise<void> {
+  const { environment, includesMetro, includesFunctions = true, lanHost } = options;
   const bindHost = lanHost === undefined ? LOOPBACK_HOST : '0.0.0.0';
   assertEmulatorPrerequisites();
   for (const [serverName, port] of Object.entries(environment.ports)) {
@@ -43,6 +46,7 @@ export async function startLocalServers({ environment, includesMetro, lanHost }:
     startEmulators({
       environment,
       bindHost,
+      includesFunctions,
       publicHost: lanHost ?? LOOPBACK_HOST,
       dataDirectory: environment.name === 'development' ? DATA_DIRECTORY : undefined,
       onCrash: exitWithError,

@@ -9,8 +9,8 @@ function addTotal(totals: FlatTotals, path: string, amount: number): void {
 }
 
 function getWallClock(instant: number, timeZone: string): { date: string; hour: number; minute: number } {
-  const [date, time] = new Date(instant).toLocaleString('sv-SE', { timeZone }).split(' ');
-  const [hour, minute] = time.split(':').map(Number);
+  const [date = '', time = ''] = new Date(instant).toLocaleString('sv-SE', { timeZone }).split(' ');
+  const [hour = 0, minute = 0] = time.split(':').map(Number);
   return { date, hour, minute };
 }
 

@@ -41,11 +41,15 @@ export async function signInWithPassword({
 }
 
 /** Calls the emulated functions over HTTP as `user`, or signed out when it is null. `call` adds `shopId`. */
-export async function createCallableClient(user: TestUser | null, shopId?: string): Promise<CallableClient> {
+export async function createCallableClient(
+  user: TestUser | null,
+  shopId?: string,
+  environment = getTestEnvironment(),
+): Promise<CallableClient> {
   const headers = user ? { authorization: `Bearer ${(await signInWithPassword(user)).idToken}` } : undefined;
 
   const callRaw: CallableClient['callRaw'] = async (functionName, data) =>
-    callableReplySchema.parse(await postJson(getFunctionUrl(getTestEnvironment(), functionName), { data }, headers));
+    callableReplySchema.parse(await postJson(getFunctionUrl(environment, functionName), { data }, headers));
 
   async function call<Definition extends Operation>(
     operation: Definition,
