@@ -22,5 +22,7 @@ export function assertReleaseSettings(settings: Record<string, string | undefine
 /** `config` is the content of app.json. */
 export default function createAppConfig({ config }: ConfigContext): ConfigContext['config'] {
   assertReleaseSettings(process.env);
-  return config;
+  // Expo's template allows cleartext on the local network, which only the development app needs.
+  const NSAppTransportSecurity = { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: false };
+  return { ...config, ios: { ...config.ios, infoPlist: { ...config.ios?.infoPlist, NSAppTransportSecurity } } };
 }
