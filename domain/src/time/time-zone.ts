@@ -1,9 +1,12 @@
-// Offsets come from moment-timezone's bundled data: Hermes's Intl reports wrong offsets for some zones.
-import moment from 'moment-timezone';
+// Offsets come from bundled data, because Hermes's Intl reports wrong offsets for some zones.
+import moment from 'moment-timezone/moment-timezone';
 import * as z from 'zod';
 import { createIssue } from '../platform/field-schemas';
 import { DAY_MS, MINUTE_MS, MINUTES_PER_DAY, toUtcDate, toUtcMidnight } from './calendar-date';
 import type { Interval } from './interval';
+import zoneData from './zone-data.json';
+
+moment.tz.load(zoneData);
 
 /** A range in which `timeZone` has one offset from UTC. */
 interface OffsetPeriod extends Interval {
