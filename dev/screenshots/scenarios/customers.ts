@@ -61,7 +61,7 @@ function createImportScenario(name: string, runSteps: (app: AppPage) => Promise<
   return {
     name: `import-${name}`,
     createShop: createLiveTestShop,
-    run: async (app) => {
+    run: async (app: AppPage): Promise<void> => {
       await previewFile(app);
       await runSteps(app);
     },
@@ -72,16 +72,18 @@ export const scenarios: Scenario[] = [
   { name: 'list', isMain: true, collections: ['customers'], run: (app) => openCustomers(app) },
   { name: 'empty', createShop: createLiveTestShop, run: (app) => openCustomers(app) },
   { name: 'due', run: (app) => openCustomers(app, 'Due back') },
+  { name: 'due-detail', run: (app) => openCustomers(app, 'Due back', /Last visit/) },
+  { name: 'book-again', run: (app) => openCustomers(app, 'Due back', /Last visit/, 'Book again') },
   { name: 'due-empty', createShop: createShopWithGuest, run: (app) => openCustomers(app, 'Due back') },
   {
     name: 'search-empty',
-    run: async (app) => {
+    run: async (app: AppPage): Promise<void> => {
       await searchCustomers(app, 'zzz');
       await app.page.getByText('No customer found').waitFor();
     },
   },
-  { name: 'detail', isMain: true, tallHeight: 1900, run: openRegular },
-  { name: 'guest', createShop: createShopWithGuest, tallHeight: 1300, run: (app) => openCustomers(app, LONG_NAME) },
+  { name: 'detail', isMain: true, tallHeight: 1500, run: openRegular },
+  { name: 'guest', createShop: createShopWithGuest, tallHeight: 1250, run: (app) => openCustomers(app, LONG_NAME) },
   {
     name: 'merge',
     createShop: createShopWithGuest,
@@ -94,7 +96,7 @@ export const scenarios: Scenario[] = [
   },
   {
     name: 'erase',
-    run: async (app) => {
+    run: async (app: AppPage): Promise<void> => {
       await openRegular(app);
       await app.press('button', 'Erase customer');
     },

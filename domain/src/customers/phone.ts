@@ -1,14 +1,19 @@
-import {
-  getCountryCallingCode,
-  isPossiblePhoneNumber,
-  isSupportedCountry,
-  parsePhoneNumberFromString,
-} from 'libphonenumber-js';
+import { getCountryCallingCode, isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js';
+import { parsePhoneNumberFromString as parseWithMetadata } from 'libphonenumber-js/core';
+import metadata from 'libphonenumber-js/min/metadata';
 import * as z from 'zod';
 import { createIssue } from '../platform/field-schemas';
 
 // Contact apps wrap copied numbers in bidirectional formatting characters.
 const BIDI_CONTROL_PATTERN = /[\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
+
+// Telling apart the countries that share a calling code (+1, +44) takes most of a parse, and E.164 does not need it.
+const MAIN_COUNTRY_METADATA = {
+  ...metadata,
+  country_calling_codes: Object.fromEntries(
+    Object.entries(metadata.country_calling_codes).map(([code, countries]) => [code, countries.slice(0, 1)]),
+  ),
+};
 
 export const countrySchema = z
   .string()
@@ -17,11 +22,11 @@ export const countrySchema = z
 /** An E.164 number of a possible length. */
 export const phoneSchema = z
   .string()
-  .refine((text) => /^\+\d{4,15}$/.test(text) && isPossiblePhoneNumber(text), createIssue('invalid_phone'));
+  .refine((text) => /^\+\d{4,15}$/.test(text) && parsePossibleNumber(text, '') !== null, createIssue('invalid_phone'));
 
 function parsePossibleNumber(text: string, country: string): string | null {
   const defaultCountry = isSupportedCountry(country) ? country : undefined;
-  const phone = parsePhoneNumberFromString(text, { defaultCountry, extract: false });
+  const phone = parseWithMetadata(text, { defaultCountry, extract: false }, MAIN_COUNTRY_METADATA);
   return phone?.isPossible() ? phone.number : null;
 }
 

@@ -22,7 +22,7 @@ interface CardValue {
 }
 
 function listValues(card: VCard, propertyName: string): CardValue[] {
-  return [card.get(propertyName) ?? []].flat().map((property) => {
+  return [card.data[propertyName] ?? []].flat().map((property) => {
     const { type, encoding, charset } = parametersSchema.parse(property);
     const types = [type].flat();
     const text = valueSchema.parse(property.valueOf());
