@@ -47,7 +47,7 @@ export const scenarios: Scenario[] = [
   {
     ...signedOut,
     name: 'unreachable',
-    run: async (app) => {
+    run: async (app: AppPage): Promise<void> => {
       await app.network.failCalls('requestCode');
       await app.type('E-mail', 'ana@example.com');
       await app.press('button', 'Send me a code');
@@ -58,7 +58,7 @@ export const scenarios: Scenario[] = [
     ...signedOut,
     name: 'code',
     isMain: true,
-    run: async (app) => {
+    run: async (app: AppPage): Promise<void> => {
       await openCodeScreen(app);
       await app.type('Sign-in code', '4821');
     },
@@ -66,7 +66,7 @@ export const scenarios: Scenario[] = [
   {
     ...signedOut,
     name: 'wrong-code',
-    run: async (app) => {
+    run: async (app: AppPage): Promise<void> => {
       await openCodeScreen(app);
       await app.type('Sign-in code', '000000');
       await app.page.getByText('That code is wrong').waitFor({ timeout: 60_000 });
@@ -75,7 +75,7 @@ export const scenarios: Scenario[] = [
   {
     ...signedOut,
     name: 'password',
-    run: async (app) => {
+    run: async (app: AppPage): Promise<void> => {
       await app.type('E-mail', 'ana@example.com');
       await app.press('button', 'Use a password');
       await app.type('Password', 'wrong-password');
@@ -90,13 +90,13 @@ export const scenarios: Scenario[] = [
     isMain: true,
     collections: ['members'],
   },
-  { ...withoutShop, name: 'no-shop', run: (app) => app.press('button', 'Back') },
+  { ...withoutShop, name: 'no-shop', run: (app: AppPage): Promise<void> => app.press('button', 'Back') },
   {
     ...withoutShop,
     name: 'create-shop',
     isMain: true,
     tallHeight: 1300,
-    run: (app) => app.type('Shop name', 'Northside Barbers'),
+    run: (app: AppPage): Promise<void> => app.type('Shop name', 'Northside Barbers'),
   },
-  { ...withoutShop, name: 'countries', run: (app) => app.press('button', /^Country/) },
+  { ...withoutShop, name: 'countries', run: (app: AppPage): Promise<void> => app.press('button', /^Country/) },
 ];

@@ -48,7 +48,7 @@ export const scenarios: Scenario[] = [
   { name: 'profile', isMain: true, tallHeight: 1250, run: pressFromShopTab(/^About and links/) },
   {
     name: 'invalid-profile',
-    run: async (app) => {
+    run: async (app: AppPage): Promise<void> => {
       await pressFromShopTab(/^About and links/)(app);
       await app.type('Phone', '12');
       await app.type('Instagram', 'not a handle');

@@ -30,20 +30,13 @@ export const newShopSchema = shopRegionSchema.extend({
   opening_hours: workingHoursSchema,
 });
 
-const socialLinkSchema = urlSchema.nullable();
-
 /** Every field of a shop that its members can change. */
 export const shopSettingsSchema = newShopSchema.extend({
   about: createTextSchema(LIMITS.aboutLength),
   address: shortTextSchema,
   phone: phoneSchema.nullable(),
   banner_url: urlSchema.nullable(),
-  social: z.object({
-    instagram: socialLinkSchema,
-    facebook: socialLinkSchema,
-    tiktok: socialLinkSchema,
-    website: socialLinkSchema,
-  }),
+  social: z.record(shopSchema.shape.social.keyof(), urlSchema.nullable()),
   confirm_mode: confirmModeSchema,
   notify_on_change: z.boolean(),
   notify_members: z.boolean(),

@@ -2,11 +2,11 @@ import type * as z from 'zod';
 import { createIssue, createTextSchema, urlSchema } from '../platform/field-schemas';
 import { createOptionalInputSchema } from '../platform/input-schemas';
 import { LIMITS } from '../platform/limits';
-import type { Shop } from './shop';
+import { shopSchema, type Shop } from './shop';
 
 export type SocialNetwork = keyof Shop['social'];
 
-export const SOCIAL_NETWORKS: readonly SocialNetwork[] = ['instagram', 'facebook', 'tiktok', 'website'];
+export const SOCIAL_NETWORKS: readonly SocialNetwork[] = shopSchema.shape.social.keyof().options;
 
 const PROFILE_URL_PREFIXES: Record<SocialNetwork, string | null> = {
   instagram: 'https://www.instagram.com/',

@@ -19,7 +19,7 @@ import {
 import { useEffect, useRef } from 'react';
 import { useLanguage } from '../i18n/language-context';
 import { useServices } from '../services/app-services';
-import { setSessionUser } from '../stores/session';
+import { setSessionUser, useSessionUser } from '../stores/session';
 import { callOperation } from './call-operation';
 import type { FirebaseClient } from './firebase-client';
 import { clearPushTokens } from './push-token';
@@ -139,9 +139,10 @@ export function useSetPasswordMutation(): UseMutationResult<void, Error, { passw
 
 export function useSignOutMutation(): UseMutationResult<void, Error, void> {
   const { firebase } = useServices();
+  const userId = useSessionUser().id;
   return useMutation({
     mutationFn: async () => {
-      await clearPushTokens(firebase, getCurrentUser(firebase).uid);
+      await clearPushTokens(firebase, userId);
       await signOut(firebase.auth);
     },
   });

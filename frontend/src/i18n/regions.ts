@@ -36,9 +36,13 @@ function findCountry(code: string | null): (typeof regionData.countries)[number]
   return regionData.countries.find((country) => country.code === code);
 }
 
-/** The most populous zone is first. */
-export function listOwnZones(countryCode: string): string[] {
-  return findCountry(countryCode)?.zones ?? [];
+/** Every zone with the name of its country. Those of `firstCountry` come first, then the others by country. */
+export function listZones(firstCountry: string, language: Language): { zone: string; countryName: string }[] {
+  const countries = listRegionNames('countries', language);
+  return [
+    ...countries.filter(({ code }) => code === firstCountry),
+    ...countries.filter(({ code }) => code !== firstCountry),
+  ].flatMap(({ code, name }) => (findCountry(code)?.zones ?? []).map((zone) => ({ zone, countryName: name })));
 }
 
 /** `region` in another country, with that country's currency. The zone stays when the country has it. */

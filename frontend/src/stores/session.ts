@@ -10,7 +10,7 @@ export interface SessionUser {
 const SIGNED_OUT_USER: SessionUser = { id: '', email: '' };
 
 interface SessionState {
-  /** Undefined until Firebase has restored the stored sign-in; null when signed out. */
+  /** Null when signed out. Until Firebase has restored the sign-in: the last user, or undefined without one. */
   user: SessionUser | null | undefined;
   /** The shop that each user last opened on this phone. */
   shopIdsByUser: Record<string, string | null>;
@@ -20,7 +20,8 @@ export const useSessionStore = create<SessionState>()(
   persist((): SessionState => ({ user: undefined, shopIdsByUser: {} }), {
     name: 'chairday.session',
     storage: createJSONStorage(() => AsyncStorage),
-    partialize: ({ shopIdsByUser }) => ({ shopIdsByUser }),
+    // Firebase reports a stored sign-in only after a network request, which a cold start must not wait for.
+    partialize: ({ user, shopIdsByUser }) => ({ user: user ?? undefined, shopIdsByUser }),
     skipHydration: true,
   }),
 );

@@ -30,7 +30,7 @@ test('an invitation appears in the list after the owner sends it', async () => {
   await app.type('E-mail', email);
   await app.press('button', 'Send invitation');
 
-  expect(await screen.findByRole('button', { name: new RegExp(`${email}.*Invited`) })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: new RegExp(email) })).toHaveTextContent(/Invited · valid until/);
 });
 
 test('accepting an invitation in the shop picker opens the shop', async () => {

@@ -33,6 +33,28 @@ test('a password sign-in leads to the shop picker, and a restart opens the picke
   expect(await screen.findByRole('tab', { name: 'Dashboard' })).toBeOnTheScreen();
 });
 
+test('a cold start opens the shop before the sign-in service answers', async () => {
+  const app = await renderApp({ testShop: await createLiveTestShop() });
+  await waitUntil(hasOfflineCopy);
+  const sendRequest = globalThis.fetch;
+  const heldRequests: (() => void)[] = [];
+  const fetchSpy = jest
+    .spyOn(globalThis, 'fetch')
+    .mockImplementation(
+      (...request) => new Promise((resolve) => heldRequests.push(() => resolve(sendRequest(...request)))),
+    );
+
+  try {
+    await app.restart();
+
+    expect(await screen.findByRole('tab', { name: 'Dashboard' })).toBeOnTheScreen();
+    expect(app.services.firebase.auth.currentUser).toBeNull();
+  } finally {
+    fetchSpy.mockRestore();
+    for (const releaseRequest of heldRequests) releaseRequest();
+  }
+});
+
 test('the password of an unverified account reads as a wrong one', async () => {
   const user = await createTestUser(getLiveProject(), { emailVerified: false });
   const app = await renderApp();

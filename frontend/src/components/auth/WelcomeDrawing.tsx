@@ -42,7 +42,7 @@ function AppointmentShape({ card, index }: { card: DrawnCard; index: number }): 
   const { fill, ink } = CARD_COLORS[card.state];
   const isSelected = card.state === 'selected';
   return (
-    <G transform={`translate(${card.column * COLUMN_WIDTH - 6} ${card.y})`}>
+    <G strokeLinecap="round" transform={`translate(${card.column * COLUMN_WIDTH - 6} ${card.y})`}>
       <Rect
         width={CARD_WIDTH}
         height={card.height}
@@ -53,17 +53,10 @@ function AppointmentShape({ card, index }: { card: DrawnCard; index: number }): 
       />
       <Circle cx={23} cy={26} r={12} fill={isSelected ? colors[ink] : AVATAR_FILLS[index % AVATAR_FILLS.length]} />
       {isSelected && (
-        <Path
-          d="M18 26l4 4 7-8"
-          fill="none"
-          stroke={colors[fill]}
-          strokeWidth={2.5}
-          strokeLinecap="round"
-          strokeLinejoin="round"
-        />
+        <Path d="M18 26l4 4 7-8" fill="none" stroke={colors[fill]} strokeWidth={2.5} strokeLinejoin="round" />
       )}
-      <Rect x={43} y={17} width={index % 2 === 0 ? 48 : 56} height={7} rx={3.5} fill={colors[ink]} />
-      <Rect x={43} y={30} width={index % 3 === 0 ? 26 : 36} height={5} rx={2.5} fill={colors[ink]} opacity={0.5} />
+      <Path d={`M47 20h${index % 2 === 0 ? 41 : 49}`} stroke={colors[ink]} strokeWidth={7} />
+      <Path d={`M46 33h${index % 3 === 0 ? 21 : 31}`} stroke={colors[ink]} strokeWidth={5} opacity={0.5} />
     </G>
   );
 }
@@ -94,7 +87,7 @@ export function WelcomeDrawing(): ReactNode {
             <Stop offset={1} stopColor="white" stopOpacity={0} />
           </LinearGradient>
           <Mask id="welcome-mask">
-            <Rect y={(HEIGHT - visibleHeight) / 2} width={WIDTH} height={visibleHeight} fill="url(#welcome-fade)" />
+            <Path d={`M0 ${(HEIGHT - visibleHeight) / 2}h${WIDTH}v${visibleHeight}H0z`} fill="url(#welcome-fade)" />
           </Mask>
         </Defs>
         <G mask="url(#welcome-mask)">

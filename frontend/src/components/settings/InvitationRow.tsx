@@ -46,6 +46,7 @@ export function InvitationRow({ invitation }: { invitation: Invitation }): React
       icon={isExpired ? 'hourglass-outline' : 'mail-outline'}
       tone={isExpired ? 'neutral' : 'warning'}
       title={email}
+      maxLineCount={1}
       subtitle={
         isExpired
           ? t('settings.members.expired')

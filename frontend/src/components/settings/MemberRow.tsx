@@ -9,7 +9,12 @@ export function MemberRow({ member }: { member: Member }): ReactNode {
   const { t } = useTranslation();
   const removal = useRemoveMemberMutation();
   const { email, role, user_id } = member;
-  const row = { title: email, subtitle: t(`account.roles.${role}`), leading: <Avatar name={email} size={36} /> };
+  const row = {
+    title: email,
+    maxLineCount: 1,
+    subtitle: t(`account.roles.${role}`),
+    leading: <Avatar name={email} size={36} />,
+  };
 
   function askToRemove(): void {
     askConfirmation({

@@ -1,4 +1,4 @@
-import { listTimeZones, type ShopRegion } from '@chairday/domain';
+import type { ShopRegion } from '@chairday/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCurrentMinute } from '../../hooks/use-clock';
@@ -8,29 +8,16 @@ import {
   formatZoneOffset,
   getRegionName,
   getZoneCity,
-  listOwnZones,
   listRegionNames,
+  listZones,
 } from '../../i18n/regions';
 import { Icon, ListCard, ListRow, openSheet, OptionSheet, type ListRowProps, type Option } from '../ui';
-
-/** Zones named after a place, as opposed to aliases such as `EST` or `Etc/GMT+1`. */
-const PLACE_ZONE_PATTERN = /^(Africa|America|Asia|Atlantic|Australia|Europe|Indian|Pacific)\//;
 
 interface RegionCardProps {
   value: ShopRegion;
   /** The zone and the currency can no longer change. */
   isLocked?: boolean;
   onChange: (region: ShopRegion) => void;
-}
-
-/** The country's own zones come first. */
-function listZoneOptions({ country, timezone }: ShopRegion, now: number): Option<string>[] {
-  const placeZones = listTimeZones().filter((zone) => PLACE_ZONE_PATTERN.test(zone));
-  return [...new Set([timezone, ...listOwnZones(country), ...placeZones])].map((zone) => ({
-    value: zone,
-    title: getZoneCity(zone),
-    subtitle: `${zone.split('/', 1).join('')} · ${formatZoneOffset(zone, now)}`,
-  }));
 }
 
 export function RegionCard({ value, isLocked = false, onChange }: RegionCardProps): ReactNode {
@@ -59,6 +46,14 @@ export function RegionCard({ value, isLocked = false, onChange }: RegionCardProp
     }));
   }
 
+  function listZoneOptions(): Option<string>[] {
+    return listZones(value.country, language).map(({ zone, countryName }) => ({
+      value: zone,
+      title: getZoneCity(zone),
+      subtitle: `${countryName} · ${formatZoneOffset(zone, now)}`,
+    }));
+  }
+
   function getLockableProps(onPress: () => void): Pick<ListRowProps, 'trailing' | 'onPress'> {
     return isLocked ? { trailing: <Icon name="lock-closed-outline" size={18} color="textSecondary" /> } : { onPress };
   }
@@ -75,7 +70,7 @@ export function RegionCard({ value, isLocked = false, onChange }: RegionCardProp
         icon="time-outline"
         title={t('settings.region.timezone')}
         subtitle={`${getZoneCity(value.timezone)} · ${formatZoneOffset(value.timezone, now)}`}
-        {...getLockableProps(() => pickField('timezone', listZoneOptions(value, now)))}
+        {...getLockableProps(() => pickField('timezone', listZoneOptions()))}
       />
       <ListRow
         icon="cash-outline"
