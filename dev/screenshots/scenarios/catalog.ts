@@ -11,14 +11,14 @@ export const scenarios: Scenario[] = [
   { name: 'services', isMain: true, collections: ['categories'], run: (app) => openCatalog(app) },
   {
     name: 'products',
-    run: async (app) => {
+    run: async (app: AppPage): Promise<void> => {
       await openCatalog(app);
       await app.press('radio', 'Products');
     },
   },
   {
     name: 'no-matches',
-    run: async (app) => {
+    run: async (app: AppPage): Promise<void> => {
       await openCatalog(app);
       await app.type('Search services', 'massage');
     },
@@ -27,7 +27,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'suggested-menu',
     createShop: createLiveTestShop,
-    run: async (app) => {
+    run: async (app: AppPage): Promise<void> => {
       await openCatalog(app, 'Use a suggested menu');
       await app.type('Your price for a haircut', '26');
     },
@@ -40,7 +40,7 @@ export const scenarios: Scenario[] = [
   },
   {
     name: 'product',
-    run: async (app) => {
+    run: async (app: AppPage): Promise<void> => {
       await openCatalog(app);
       await app.press('radio', 'Products');
       await app.press('button', /^Matte clay/);

@@ -79,7 +79,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'plan-row',
     createShop: createSickDayShop,
-    run: async (app) => {
+    run: async (app: AppPage): Promise<void> => {
       await openSickDayPlan(app);
       await app.press('button', /^Finn Vogel: /);
     },
@@ -87,7 +87,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'plan-applied',
     createShop: createSickDayShop,
-    run: async (app) => {
+    run: async (app: AppPage): Promise<void> => {
       await openSickDayPlan(app);
       await app.press('button', /^Move 4/);
       await app.find('button', 'Done').waitFor();
@@ -96,7 +96,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'deactivation',
     createShop: createSickDayShop,
-    run: async (app) => {
+    run: async (app: AppPage): Promise<void> => {
       await pressFromShopTab(app, /^Team/, /^Lena/, 'Deactivate Lena');
       await app.find('heading', 'Same time').waitFor();
     },
@@ -111,7 +111,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'apply-hours',
     createShop: createLargeTeamShop,
-    run: async (app) => {
+    run: async (app: AppPage): Promise<void> => {
       await pressFromShopTab(app, /^Opening hours/, /^Saturday/, /^Until/, '16:00', 'Done', 'Save');
       await app.find('button', 'Keep their hours').waitFor();
     },
@@ -119,7 +119,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'block',
     isMain: true,
-    run: async (app) => {
+    run: async (app: AppPage): Promise<void> => {
       await app.press('tab', 'Schedule');
       await app.press('button', /^Options for Marco/);
       await app.press('button', 'Block time');

@@ -71,10 +71,6 @@ export function isTimeZone(name: string): boolean {
   return /^[A-Z][\w+/-]*$/.test(name) && moment.tz.zone(name)?.name === name;
 }
 
-export function listTimeZones(): string[] {
-  return moment.tz.names();
-}
-
 export function listCountryTimeZones(country: string): string[] {
   return moment.tz.countries().includes(country) ? moment.tz.zonesForCountry(country) : [];
 }

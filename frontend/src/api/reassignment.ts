@@ -94,7 +94,7 @@ export function useReassignmentLoader(): (change: AvailabilityChange) => Promise
   const { timezone } = useShop();
   const queryClient = useQueryClient();
   return (change) =>
-    queryClient.fetchQuery({
+    queryClient.query({
       queryKey: getReassignmentKey(scope, change),
       queryFn: () => readReassignmentData(scope, change, timezone),
       staleTime: 0,

@@ -102,3 +102,13 @@ test('a closure lists its appointments to call', async () => {
   await screen.findByRole('heading', { name: 'No free slot' });
   expect(screen.getAllByRole('button', { name: /^Call / })).toHaveLength(3);
 });
+
+test('a new day off in the weekly hours of a worker proposes a plan', async () => {
+  const { app, testShop } = await openBookedShop();
+  await pressButtons(app, /^Team/, /^Lena/);
+
+  await app.press('switch', `Hours on ${formatWeekday(getWeekday(getShopDate(testShop)), 'weekday')}`);
+  await app.press('button', 'Save');
+
+  expect(await screen.findByText(/^2 appointments need a new chair/)).toBeOnTheScreen();
+});

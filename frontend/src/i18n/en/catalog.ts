@@ -45,7 +45,7 @@ export const catalog = {
   },
   categories: {
     title: 'Categories',
-    hint: 'Drag to reorder, or tap a name to edit it',
+    hint: 'Drag to reorder, tap to edit',
     add: 'New category',
     edit: 'Edit category',
     name: 'Category name',

@@ -10,8 +10,8 @@ export const team = {
   away: 'Away',
   deactivated: 'Deactivated',
   status: {
-    booked_one: '{{count}} booking',
-    booked_other: '{{count}} bookings',
+    booked_one: '{{count}}\u00a0booking',
+    booked_other: '{{count}}\u00a0bookings',
     offToday: 'Off today',
     away: 'Away: {{dates}}',
     noServices: 'No services assigned',

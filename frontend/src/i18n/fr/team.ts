@@ -13,8 +13,8 @@ export const team: Translation<typeof source> = {
   away: 'Absent',
   deactivated: 'Désactivés',
   status: {
-    booked_one: '{{count}} rendez-vous',
-    booked_other: '{{count}} rendez-vous',
+    booked_one: '{{count}}\u00a0rendez-vous',
+    booked_other: '{{count}}\u00a0rendez-vous',
     offToday: 'En repos aujourd’hui',
     away: 'Absence : {{dates}}',
     noServices: 'Aucune prestation attribuée',
