@@ -1,7 +1,8 @@
 import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, TextInput, View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
+import { KeyboardController } from 'react-native-keyboard-controller';
 import { SPACING } from '../../theme';
 import { askToDiscardChanges } from './ConfirmationSheet';
 import { IconButton } from './IconButton';
@@ -34,14 +35,22 @@ function SheetScrollView({ children }: { children: ReactNode }): ReactNode {
   const contentRef = useRef<View>(null);
 
   // The keyboard shrinks the scroll view, which can leave the focused field outside it.
+  // React Native's own `Keyboard.isVisible` is still false at that layout.
   function revealFocusedField(): void {
-    if (!Keyboard.isVisible() || contentRef.current === null) return;
+    if (!KeyboardController.isVisible() || contentRef.current === null) return;
     const field = TextInput.State.currentlyFocusedInput() as View | null;
     field?.measureLayout(contentRef.current, (_x, y) => scrollRef.current?.scrollTo({ y: y - FOCUSED_FIELD_MARGIN }));
   }
 
   return (
-    <ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled" onLayout={revealFocusedField} style={styles.body}>
+    <ScrollView
+      ref={scrollRef}
+      // On iOS a bounce would take the downward swipe that closes a sheet whose content fits.
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      onLayout={revealFocusedField}
+      style={styles.body}
+    >
       <View ref={contentRef} collapsable={false} style={styles.content}>
         {children}
       </View>

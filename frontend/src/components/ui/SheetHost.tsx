@@ -11,7 +11,8 @@ export function SheetHost({ children }: { children: ReactNode }): ReactNode {
 
   return (
     <View style={styles.fill}>
-      <View aria-hidden={sheets.length > 0} style={styles.fill}>
+      {/* Unless `collapsable` is false, each change of `aria-hidden` moves the native screens to another parent view. */}
+      <View collapsable={false} aria-hidden={sheets.length > 0} style={styles.fill}>
         {children}
       </View>
       {sheets.map(({ id, element }, index) => (

@@ -1,10 +1,10 @@
 import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { BackHandler, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, MAX_CONTENT_WIDTH, MOTION_DURATION_MS, RADIUS, SPACING } from '../../theme';
+import { useKeyboardHeight } from './use-keyboard-height';
 
 const ANIMATION = { duration: 240 };
 const DRAG_THRESHOLD: [number, number] = [-12, 12];
@@ -24,7 +24,7 @@ export function SheetSurface({ isTall, canSwipeToClose, onCloseRequest, children
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const maxHeight = useWindowDimensions().height - insets.top - TOP_GAP;
-  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const keyboardHeight = useKeyboardHeight();
 
   const handleBackPress = useEffectEvent(() => {
     onCloseRequest();
@@ -64,6 +64,7 @@ export function SheetSurface({ isTall, canSwipeToClose, onCloseRequest, children
               { paddingBottom: Math.max(insets.bottom, keyboardHeight) + SPACING.md },
             ]}
           >
+            <View style={[styles.extension, { height: maxHeight }]} />
             <View style={styles.handle} />
             {children}
           </View>
@@ -84,6 +85,8 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.background,
     boxShadow: `0 -1px 0 ${colors.divider}`,
   },
+  // Covers the gap under a sheet whose content has shrunk, until the sheet has moved down.
+  extension: { position: 'absolute', top: '100%', start: 0, end: 0, backgroundColor: colors.background },
   handle: {
     width: 36,
     height: 4,

@@ -1,5 +1,5 @@
 import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, useWindowDimensions } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, MAX_CONTENT_WIDTH, MOTION_DURATION_MS, RADIUS, SHADOWS, SPACING } from '../../theme';
@@ -10,17 +10,22 @@ import { Row } from './Stack';
 import { Text } from './Text';
 import { TextButton } from './TextButton';
 import { hideToast, useToastStore } from './toast-store';
+import { useKeyboardHeight } from './use-keyboard-height';
 
 const DEFAULT_DURATION_MS = 4000;
 /** Clears the tab bar and a screen's footer button. */
 const BOTTOM_CLEARANCE = 84;
+/** Above this text scale, the actions take a line of their own. */
+const MAX_SINGLE_ROW_FONT_SCALE = 1.3;
 
-/** Shows the toast above the tab bar, or at the top while a sheet's actions occupy the bottom. */
+/** Shows the toast above the tab bar, or at the top while a sheet or the keyboard occupies the bottom. */
 export function ToastHost(): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const toast = useToastStore((state) => state.toast);
   const hasOpenSheet = useSheetStore((state) => state.sheets.length > 0);
+  const isKeyboardOpen = useKeyboardHeight() > 0;
+  const isStacked = useWindowDimensions().fontScale > MAX_SINGLE_ROW_FONT_SCALE;
 
   useEffect(() => hideToast, []);
   useEffect(() => {
@@ -32,16 +37,17 @@ export function ToastHost(): ReactNode {
   }, [toast]);
 
   if (toast === null) return null;
-  const position = hasOpenSheet ? { top: insets.top + SPACING.sm } : { bottom: insets.bottom + BOTTOM_CLEARANCE };
+  const position =
+    hasOpenSheet || isKeyboardOpen ? { top: insets.top + SPACING.sm } : { bottom: insets.bottom + BOTTOM_CLEARANCE };
   return (
     <Animated.View
       key={toast.message}
       entering={FadeIn.duration(MOTION_DURATION_MS)}
       style={[styles.container, position]}
     >
-      <Row gap="lg" style={styles.toast}>
+      <Row gap="lg" justify="flex-end" wraps={isStacked} style={styles.toast}>
         {toast.isError && <Icon name="alert-circle" color="textInverse" />}
-        <Text role="alert" color="textInverse" style={styles.message}>
+        <Text role="alert" color="textInverse" style={isStacked ? styles.stackedMessage : styles.message}>
           {toast.message}
         </Text>
         {toast.actions?.map(({ label, onPress }) => (
@@ -78,4 +84,5 @@ const useStyles = createThemedStyles((colors) => ({
     boxShadow: SHADOWS.floating,
   },
   message: { flex: 1 },
+  stackedMessage: { flexGrow: 1, flexBasis: '80%' },
 }));
