@@ -1,6 +1,6 @@
 import { MINUTES_PER_DAY, SLOT_STEP_MIN } from '@chairday/domain';
 import { useRef, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 import { useFormatter } from '../../hooks/use-formatter';
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme';
@@ -8,7 +8,8 @@ import { Chip, Column, Row, Sheet, useCloseSheet } from '../ui';
 
 const ROW_PITCH = MIN_TOUCH_SIZE + SPACING.sm;
 const VISIBLE_ROW_COUNT = 7.5;
-const HOUR_OFFSETS = Array.from({ length: 60 / SLOT_STEP_MIN }, (_, index) => index * SLOT_STEP_MIN);
+/** Above this text scale, "10:45 AM" does not fit a quarter of a row. */
+const MAX_HOUR_ROW_FONT_SCALE = 1.15;
 
 /** Times are minutes since midnight. */
 interface TimeSheetProps {
@@ -20,7 +21,7 @@ interface TimeSheetProps {
   onSelect: (minuteOfDay: number) => void;
 }
 
-/** Picks a time in 15-minute steps from a grid with one row for each hour. */
+/** Picks a time in 15-minute steps from a grid with one row for each hour, or two with large text. */
 export function TimeSheet({
   title,
   minuteOfDay,
@@ -31,9 +32,15 @@ export function TimeSheet({
   const { formatMinuteOfDay } = useFormatter();
   const close = useCloseSheet();
   const scrollRef = useRef<ScrollView>(null);
-  const firstHour = Math.floor(minMinute / 60);
-  const hours = Array.from({ length: Math.floor(maxMinute / 60) - firstHour + 1 }, (_, index) => firstHour + index);
-  const selectedRowOffset = (Math.floor(minuteOfDay / 60) - firstHour - 3) * ROW_PITCH;
+  const rowDurationMin = useWindowDimensions().fontScale > MAX_HOUR_ROW_FONT_SCALE ? 30 : 60;
+  const firstRowMinute = minMinute - (minMinute % rowDurationMin);
+  const getRowIndex = (minute: number): number => Math.floor((minute - firstRowMinute) / rowDurationMin);
+  const rowMinutes = Array.from(
+    { length: getRowIndex(maxMinute) + 1 },
+    (_, index) => firstRowMinute + index * rowDurationMin,
+  );
+  const columnOffsets = Array.from({ length: rowDurationMin / SLOT_STEP_MIN }, (_, index) => index * SLOT_STEP_MIN);
+  const selectedRowOffset = (getRowIndex(minuteOfDay) - 3) * ROW_PITCH;
 
   return (
     <Sheet title={title} isScrollable={false}>
@@ -43,23 +50,25 @@ export function TimeSheet({
         contentContainerStyle={styles.content}
         onContentSizeChange={() => scrollRef.current?.scrollTo({ y: Math.max(selectedRowOffset, 0), animated: false })}
       >
-        {hours.map((hour) => (
-          <Row key={hour}>
-            {HOUR_OFFSETS.map((offset) => hour * 60 + offset).map((minute) => (
-              <Column key={minute} isFlexible>
-                {minMinute <= minute && minute <= maxMinute && (
-                  <Chip
-                    shape="tile"
-                    label={formatMinuteOfDay(minute)}
-                    isSelected={minute === minuteOfDay}
-                    onPress={() => {
-                      close();
-                      onSelect(minute);
-                    }}
-                  />
-                )}
-              </Column>
-            ))}
+        {rowMinutes.map((rowMinute) => (
+          <Row key={rowMinute}>
+            {columnOffsets
+              .map((offset) => rowMinute + offset)
+              .map((minute) => (
+                <Column key={minute} isFlexible>
+                  {minMinute <= minute && minute <= maxMinute && (
+                    <Chip
+                      shape="tile"
+                      label={formatMinuteOfDay(minute)}
+                      isSelected={minute === minuteOfDay}
+                      onPress={() => {
+                        close();
+                        onSelect(minute);
+                      }}
+                    />
+                  )}
+                </Column>
+              ))}
           </Row>
         ))}
       </ScrollView>

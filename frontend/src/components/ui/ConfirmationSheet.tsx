@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { ScrollView } from 'react-native-gesture-handler';
 import { i18next } from '../../i18n';
 import { SPACING } from '../../theme';
 import { Button } from './Button';
@@ -30,15 +31,16 @@ function ConfirmationSheet({
   const close = useCloseSheet();
   return (
     <SheetSurface canSwipeToClose onCloseRequest={close}>
-      <Column gap="sm" style={styles.content}>
+      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.text}>
         <Text variant="header" role="heading">
           {title}
         </Text>
         {message !== undefined && <Text color="textSecondary">{message}</Text>}
+      </ScrollView>
+      <Column gap="sm" style={styles.actions}>
         <Button
           label={confirmLabel}
           variant={isDestructive ? 'destructive' : 'primary'}
-          style={styles.confirm}
           onPress={() => {
             close();
             onConfirm();
@@ -66,6 +68,6 @@ export function askToDiscardChanges(onConfirm: () => void): void {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: SPACING.screen, paddingTop: SPACING.md },
-  confirm: { marginTop: SPACING.md },
+  text: { gap: SPACING.sm, paddingHorizontal: SPACING.screen, paddingTop: SPACING.md },
+  actions: { paddingHorizontal: SPACING.screen, paddingTop: SPACING.screen },
 });

@@ -5,6 +5,7 @@ import { useIsRtl } from '../../i18n/language-context';
 import { MOTION_DURATION_MS, SPACING, useColors, type ColorName } from '../../theme';
 import { Row } from './Stack';
 import { Text } from './Text';
+import { useAnnouncement } from './use-announcement';
 
 const RESTING_LABEL_OFFSET = 27;
 const RESTING_LABEL_SCALE = 1.2;
@@ -22,9 +23,10 @@ interface FieldFrameProps extends FieldProps {
 }
 
 export function FieldError({ message }: { message: string | undefined }): ReactNode {
+  useAnnouncement(message);
   if (message === undefined) return null;
   return (
-    <Text role="alert" aria-live="polite" variant="secondary" color="danger">
+    <Text role="alert" variant="secondary" color="danger">
       {message}
     </Text>
   );

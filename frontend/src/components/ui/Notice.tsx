@@ -1,12 +1,13 @@
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { RADIUS, SPACING, useColors } from '../../theme';
 import { Icon, type IconName } from './Icon';
 import { useIsOffline } from './offline-context';
 import { Row } from './Stack';
 import { Text } from './Text';
 import { TONES, type Tone } from './tones';
+import { useAnnouncement } from './use-announcement';
 
 interface NoticeProps {
   message: string;
@@ -21,9 +22,7 @@ export function Notice({ message, tone = 'danger', icon, action }: NoticeProps):
   const { fill, text } = TONES[tone];
   const isAlert = tone === 'danger' || tone === 'warning';
 
-  useEffect(() => {
-    if (isAlert) AccessibilityInfo.announceForAccessibility(message);
-  }, [isAlert, message]);
+  useAnnouncement(isAlert ? message : undefined);
 
   return (
     <Row style={[styles.notice, { backgroundColor: colors[fill] }]}>

@@ -30,6 +30,7 @@ export function SegmentedControl<Value>({ label, options, value, onChange }: Seg
               weight={isSelected ? 'semiBold' : 'medium'}
               color={isSelected ? 'textPrimary' : 'textSecondary'}
               isCentered
+              maxFontSizeMultiplier={1.5}
               style={styles.label}
             >
               {option.label}

@@ -32,6 +32,8 @@ export function Text({
         { color: colors[color] },
         isCentered && { textAlign: 'center' },
         isTabular && { fontVariant: ['tabular-nums'] },
+        // With a fixed line height, a frame that is rounded down makes iOS shrink the text to its minimum size.
+        props.adjustsFontSizeToFit && { lineHeight: undefined },
         style,
       ]}
     />
