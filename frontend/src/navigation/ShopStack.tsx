@@ -22,6 +22,9 @@ import { ShopTabs } from './ShopTabs';
 
 const Stack = createNativeStackNavigator<ShopRoutes>();
 
+/** From iOS 26 a swipe anywhere goes back, which would take a screen's own sideways drags. */
+const EDGE_SWIPE_ONLY = { fullScreenGestureEnabled: false };
+
 export function ShopStack(): ReactNode {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
@@ -36,8 +39,12 @@ export function ShopStack(): ReactNode {
       <Stack.Screen name="WorkerEdit" component={WorkerEditScreen} />
       <Stack.Screen name="Catalog" component={CatalogScreen} />
       <Stack.Screen name="OpeningHours" component={OpeningHoursScreen} />
-      <Stack.Screen name="Stories" component={StoriesScreen} />
-      <Stack.Screen name="StoryViewer" component={StoryViewerScreen} options={{ animation: 'fade' }} />
+      <Stack.Screen name="Stories" component={StoriesScreen} options={EDGE_SWIPE_ONLY} />
+      <Stack.Screen
+        name="StoryViewer"
+        component={StoryViewerScreen}
+        options={{ ...EDGE_SWIPE_ONLY, animation: 'fade' }}
+      />
       <Stack.Screen name="ShopProfile" component={ShopProfileScreen} />
       <Stack.Screen name="BookingRules" component={BookingRulesScreen} />
       <Stack.Screen name="RegionSettings" component={RegionSettingsScreen} />

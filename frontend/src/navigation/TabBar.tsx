@@ -2,7 +2,7 @@ import { BottomTabBarHeightCallbackContext, type BottomTabBarProps } from '@reac
 import { BlurView } from 'expo-blur';
 import { useContext, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { Icon, Text, Touchable } from '../components/ui';
 import { createThemedStyles, MAX_CONTENT_WIDTH, RADIUS, SPACING, useIsDark } from '../theme';
 
@@ -14,6 +14,9 @@ const TABS = [
   { name: 'Shop', icon: 'storefront' },
 ] as const;
 
+/** The top of iOS's bottom inset is empty, whereas Android's navigation buttons fill theirs. */
+const INSET_OVERLAP = Platform.OS === 'android' ? 0 : SPACING.sm;
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -24,7 +27,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   return (
     <View style={styles.bar} onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}>
       <BlurView intensity={40} tint={isDark ? 'dark' : 'light'} style={StyleSheet.absoluteFill} />
-      <View style={[styles.tint, { paddingBottom: Math.max(insets.bottom - SPACING.sm, SPACING.xs) }]}>
+      <View style={[styles.tint, { paddingBottom: Math.max(insets.bottom - INSET_OVERLAP, SPACING.xs) }]}>
         <View role="tablist" style={styles.tabs}>
           {TABS.map(({ name, icon }) => {
             const isActive = name === activeName;

@@ -13,7 +13,9 @@ export function StoryVideo({ url }: { url: string }): ReactNode {
   });
   const { status } = useEvent(player, 'statusChange', { status: player.status });
 
-  useEffect(() => player.play(), [player]);
+  useEffect(() => {
+    player.play();
+  }, [player]);
 
   if (status === 'error') return <MediaPlaceholder text={t('media.stories.loadFailed')} />;
   return <VideoView player={player} contentFit="contain" style={styles.video} />;

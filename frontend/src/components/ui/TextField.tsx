@@ -1,6 +1,6 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, type TextInputProps } from 'react-native';
+import { Platform, TextInput, type TextInputProps } from 'react-native';
 import { useIsRtl } from '../../i18n/language-context';
 import { createThemedStyles, getFontFamily, MIN_TOUCH_SIZE, RADIUS, SPACING, useColors, useIsDark } from '../../theme';
 import { FieldFrame, type FieldProps } from './FieldFrame';
@@ -41,7 +41,10 @@ function Input({ isLtr = false, ...props }: InputProps & { isLtr?: boolean }): R
   return (
     <TextInput
       placeholderTextColor={colors.textSecondary}
-      selectionColor={colors.accent}
+      // Android fills a selection with this colour as it is, whereas iOS makes it translucent.
+      selectionColor={Platform.OS === 'android' ? colors.accentMuted : colors.accent}
+      selectionHandleColor={colors.accent}
+      cursorColor={colors.accent}
       keyboardAppearance={isDark ? 'dark' : 'light'}
       maxFontSizeMultiplier={2}
       {...props}

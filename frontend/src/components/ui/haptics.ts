@@ -1,7 +1,12 @@
 import * as Haptics from 'expo-haptics';
+import { Platform } from 'react-native';
 
 const EFFECTS = {
-  selection: () => Haptics.selectionAsync(),
+  // On Android `selectionAsync` runs the vibration motor even when the user has turned touch feedback off.
+  selection: () =>
+    Platform.OS === 'android'
+      ? Haptics.performAndroidHapticsAsync(Haptics.AndroidHaptics.Clock_Tick)
+      : Haptics.selectionAsync(),
   impact: () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Medium),
   success: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success),
   error: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Error),
