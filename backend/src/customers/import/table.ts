@@ -12,8 +12,8 @@ export type Table = TableRow[];
 /** Title rows and the header are among this many first rows. */
 export const LEADING_ROW_COUNT = 50;
 
-// Control characters other than tab and line feed, the zero-width space, and the byte order mark.
-const INVISIBLE_PATTERN = /[^\P{Cc}\t\n]|[\u200b\ufeff]/gu;
+// Control characters other than tab and line feed, lone surrogates, the zero-width space, and the byte order mark.
+const INVISIBLE_PATTERN = /[^\P{Cc}\t\n]|[\p{Cs}\u200b\ufeff]/gu;
 
 const CONTENT_PATTERN = /[\p{L}\p{N}\p{Extended_Pictographic}]/u;
 
