@@ -5,6 +5,9 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
+/** Above this scale, a single word no longer fits one of two buttons in a row. */
+const MAX_FONT_SCALE = 1.5;
+
 const VARIANTS = {
   primary: { fill: 'textPrimary', text: 'textInverse' },
   secondary: { fill: 'surfaceMuted', text: 'textPrimary' },
@@ -44,12 +47,24 @@ export function Button({
       style={[styles.button, isCompact && styles.compact, { backgroundColor: colors[fill] }, style]}
     >
       {isLoading ? <ActivityIndicator aria-hidden color={colors[text]} /> : icon && <Icon name={icon} color={text} />}
-      <Text variant="strong" color={text} isCentered style={[styles.label, !isCompact && styles.largeLabel]}>
+      <Text
+        variant="strong"
+        color={text}
+        isCentered
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={[styles.label, !isCompact && styles.largeLabel]}
+      >
         {label}
       </Text>
       {detail !== undefined && (
         <View style={styles.detail}>
-          <Text variant="strong" color={text} isTabular style={styles.largeLabel}>
+          <Text
+            variant="strong"
+            color={text}
+            isTabular
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            style={styles.largeLabel}
+          >
             {detail}
           </Text>
         </View>

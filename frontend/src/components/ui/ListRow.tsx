@@ -6,6 +6,7 @@ import { Column } from './Stack';
 import { Text } from './Text';
 import { TONES, type Tone } from './tones';
 import { Touchable, type TouchableProps } from './Touchable';
+import { useIsTextLarge } from './use-is-text-large';
 
 export interface ListRowProps extends Omit<TouchableProps, 'children' | 'style'> {
   title: string;
@@ -18,7 +19,7 @@ export interface ListRowProps extends Omit<TouchableProps, 'children' | 'style'>
   trailing?: ReactNode;
   /** A control of its own at the end of the row, outside the row's pressable area. */
   action?: ReactNode;
-  /** The line limit of the title and of the subtitle; 0 removes it. */
+  /** The line limit of the title and of the subtitle, which large text doubles; 0 removes it. */
   maxLineCount?: number;
 }
 
@@ -42,16 +43,17 @@ export function ListRow({
   maxLineCount = 2,
   ...props
 }: ListRowProps): ReactNode {
+  const lineCount = useIsTextLarge() ? 2 * maxLineCount : maxLineCount;
   const hasChevron = props.onPress !== undefined && trailing === undefined && action === undefined;
   const content = (
     <>
       {leading ?? (icon && <IconCircle name={icon} tone={tone} />)}
       <Column isFlexible>
-        <Text variant="strong" color={tone === 'danger' ? 'danger' : 'textPrimary'} numberOfLines={maxLineCount}>
+        <Text variant="strong" color={tone === 'danger' ? 'danger' : 'textPrimary'} numberOfLines={lineCount}>
           {title}
         </Text>
         {subtitle !== undefined && subtitle !== '' && (
-          <Text variant="secondary" color="textSecondary" numberOfLines={maxLineCount}>
+          <Text variant="secondary" color="textSecondary" numberOfLines={lineCount}>
             {subtitle}
           </Text>
         )}

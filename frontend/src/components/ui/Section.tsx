@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { SPACING } from '../../theme';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
+import { useIsTextLarge } from './use-is-text-large';
 
 interface SectionProps {
   title: string;
@@ -12,9 +13,10 @@ interface SectionProps {
 }
 
 export function Section({ title, action, children }: SectionProps): ReactNode {
+  const isTextLarge = useIsTextLarge();
   return (
     <Column gap="sm">
-      <Row justify="space-between" style={styles.header}>
+      <Row justify="space-between" wraps={isTextLarge} style={styles.header}>
         <Text variant="label" color="textSecondary" role="heading" style={styles.title}>
           {title}
         </Text>

@@ -1,5 +1,5 @@
 import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, useWindowDimensions } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, MAX_CONTENT_WIDTH, MOTION_DURATION_MS, RADIUS, SHADOWS, SPACING } from '../../theme';
@@ -10,13 +10,12 @@ import { Row } from './Stack';
 import { Text } from './Text';
 import { TextButton } from './TextButton';
 import { hideToast, useToastStore } from './toast-store';
+import { useIsTextLarge } from './use-is-text-large';
 import { useKeyboardHeight } from './use-keyboard-height';
 
 const DEFAULT_DURATION_MS = 4000;
 /** Clears the tab bar and a screen's footer button. */
 const BOTTOM_CLEARANCE = 84;
-/** Above this text scale, the actions take a line of their own. */
-const MAX_SINGLE_ROW_FONT_SCALE = 1.3;
 
 /** Shows the toast above the tab bar, or at the top while a sheet or the keyboard occupies the bottom. */
 export function ToastHost(): ReactNode {
@@ -25,7 +24,7 @@ export function ToastHost(): ReactNode {
   const toast = useToastStore((state) => state.toast);
   const hasOpenSheet = useSheetStore((state) => state.sheets.length > 0);
   const isKeyboardOpen = useKeyboardHeight() > 0;
-  const isStacked = useWindowDimensions().fontScale > MAX_SINGLE_ROW_FONT_SCALE;
+  const isStacked = useIsTextLarge();
 
   useEffect(() => hideToast, []);
   useEffect(() => {
