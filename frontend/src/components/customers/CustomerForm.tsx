@@ -73,6 +73,9 @@ export function CustomerForm({ customer }: { customer: Customer | null }): React
             kind="phone"
             label={t('customers.form.phone')}
             hint={t(isPhoneReplaced ? 'customers.form.phoneChangeHint' : 'customers.form.phoneHint')}
+            returnKeyType="next"
+            submitBehavior="submit"
+            onSubmitEditing={() => setFocus('email')}
             autoComplete="off"
           />
           <FormTextField

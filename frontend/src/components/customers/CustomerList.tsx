@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { useCustomerListQuery, type CustomerFilter } from '../../api/customer-search';
 import { useShopNavigation } from '../../navigation/routes';
 import { EmptyState, ListSkeleton, QueryContent, useBottomInset } from '../ui';
@@ -54,15 +55,19 @@ export function CustomerList({ searchText, filter }: { searchText: string; filte
   const Row = query.kind === 'due' ? DueCustomerRow : CustomerRow;
   const skeleton = <ListSkeleton rowCount={SKELETON_ROW_COUNT} />;
 
+  function openCustomer(customerId: string): void {
+    // The search field stays mounted under the next screen, and can keep the keyboard open over it.
+    Keyboard.dismiss();
+    navigation.navigate('CustomerDetail', { customerId });
+  }
+
   return (
     <CardList
       // A list of another kind starts at its top.
       key={query.kind}
       items={query.data ?? []}
       getKey={(customer) => customer.id}
-      renderRow={(customer) => (
-        <Row customer={customer} onPress={() => navigation.navigate('CustomerDetail', { customerId: customer.id })} />
-      )}
+      renderRow={(customer) => <Row customer={customer} onPress={() => openCustomer(customer.id)} />}
       empty={
         <QueryContent query={query} skeleton={skeleton}>
           {() => (query.isPlaceholderData ? skeleton : <EmptyCustomerList kind={query.kind} />)}
