@@ -1,4 +1,4 @@
-import { BottomTabBarHeightCallbackContext, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { TabBarLayoutCallbackContext, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { BlurView } from 'expo-blur';
 import { useContext, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -21,11 +21,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   const { t } = useTranslation();
   const styles = useStyles();
   const isDark = useIsDark();
-  const reportHeight = useContext(BottomTabBarHeightCallbackContext);
+  const reportLayout = useContext(TabBarLayoutCallbackContext);
   const activeName = state.routes[state.index]?.name;
 
   return (
-    <View style={styles.bar} onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}>
+    <View style={styles.bar} onLayout={(event) => reportLayout?.(event.nativeEvent.layout)}>
       <BlurView intensity={40} tint={isDark ? 'dark' : 'light'} style={StyleSheet.absoluteFill} />
       <View style={[styles.tint, { paddingBottom: Math.max(insets.bottom - INSET_OVERLAP, SPACING.xs) }]}>
         <View role="tablist" style={styles.tabs}>

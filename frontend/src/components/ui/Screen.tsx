@@ -1,4 +1,4 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
 import { useContext, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -29,14 +29,14 @@ interface ScreenProps {
 /** The height that the tab bar or the home indicator covers. */
 export function useBottomInset(): number {
   const insets = useSafeAreaInsets();
-  return useContext(BottomTabBarHeightContext) ?? insets.bottom;
+  return useContext(TabBarLayoutContext)?.height ?? insets.bottom;
 }
 
 function TitleBar({ title, actions }: Pick<ScreenProps, 'title' | 'actions'>): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
-  const isTab = useContext(BottomTabBarHeightContext) !== undefined;
+  const isTab = useContext(TabBarLayoutContext) !== undefined;
   const hasBackButton = !isTab && navigation.canGoBack();
   return (
     <Row gap="md" style={styles.titleBar}>
