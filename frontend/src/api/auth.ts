@@ -17,6 +17,8 @@ import {
   type User,
 } from 'firebase/auth';
 import { useEffect, useRef } from 'react';
+import { showToast } from '../components/ui/toast-store';
+import { i18next } from '../i18n';
 import { useLanguage } from '../i18n/language-context';
 import { useServices } from '../services/app-services';
 import { setSessionUser, useSessionUser } from '../stores/session';
@@ -156,5 +158,6 @@ export function useDeleteAccountMutation(): UseMutationResult<void, Error, void>
       await callOperation(firebase, deleteAccountOperation, {});
       await signOut(firebase.auth);
     },
+    onSuccess: () => showToast({ message: i18next.t('account.deleteAccount.done') }),
   });
 }

@@ -46,6 +46,7 @@ export const account = {
     title: 'Delete your account?',
     message: 'You leave every shop and your sign-in is erased for good. The shops keep their own records.',
     ownsShops: 'You own {{names}}. Hand over or delete each shop you own first.',
+    done: 'Your account is deleted',
     hold: 'Hold to delete account',
   },
 } as const;

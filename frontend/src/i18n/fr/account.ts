@@ -49,6 +49,7 @@ export const account: Translation<typeof source> = {
     title: 'Supprimer votre compte ?',
     message: 'Vous quittez tous vos salons et votre accès est effacé définitivement. Les salons gardent leurs données.',
     ownsShops: 'Vous êtes propriétaire de {{names}}. Cédez ou supprimez d’abord chacun de vos salons.',
+    done: 'Votre compte est supprimé',
     hold: 'Maintenir pour supprimer',
   },
 };
