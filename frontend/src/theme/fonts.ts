@@ -7,7 +7,7 @@ import { Outfit_900Black } from '@expo-google-fonts/outfit/900Black';
 import { Tajawal_400Regular } from '@expo-google-fonts/tajawal/400Regular';
 import { Tajawal_500Medium } from '@expo-google-fonts/tajawal/500Medium';
 import { Tajawal_700Bold } from '@expo-google-fonts/tajawal/700Bold';
-import Ionicons from '@expo/vector-icons/Ionicons';
+import { IconSet } from './icon-set';
 
 export const FONT_ASSETS = {
   Outfit_400Regular,
@@ -18,5 +18,5 @@ export const FONT_ASSETS = {
   Tajawal_400Regular,
   Tajawal_500Medium,
   Tajawal_700Bold,
-  ...Ionicons.font,
+  ...IconSet.font,
 };

@@ -1,9 +1,9 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactNode } from 'react';
 import { useIsRtl } from '../../i18n/language-context';
 import { useColors, type ColorName } from '../../theme';
+import { IconSet, type IconName } from '../../theme/icon-set';
 
-export type IconName = keyof typeof Ionicons.glyphMap;
+export type { IconName };
 
 const DIRECTIONAL_ICON_PATTERN = /-(back|forward|undo)|^(trending|log-out|send|walk)/;
 
@@ -18,7 +18,7 @@ export function Icon({ name, size = 20, color = 'textPrimary' }: IconProps): Rea
   const colors = useColors();
   const isMirrored = useIsRtl() && DIRECTIONAL_ICON_PATTERN.test(name);
   return (
-    <Ionicons
+    <IconSet
       aria-hidden
       name={name}
       size={size}
