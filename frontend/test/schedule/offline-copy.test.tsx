@@ -1,6 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
-import { setLogLevel } from 'firebase/app';
 import { AppState, type AppStateStatus } from 'react-native';
 import {
   createLiveBookableShop,
@@ -37,8 +36,6 @@ function changeAppState(appState: AppStateStatus): void {
   }
 }
 
-// Firestore logs each request that the cut network fails.
-beforeAll(() => setLogLevel('silent'));
 beforeEach(() => jest.mocked(AppState.addEventListener).mockClear());
 
 test('a cold start draws the Dashboard before any network reply', async () => {

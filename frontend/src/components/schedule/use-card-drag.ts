@@ -55,17 +55,18 @@ export function useCardDrag(
 
   function onHoldStart(point: Point): void {
     const slot = findSlot(metrics, point);
-    const worker = slot && layout.columns[slot.columnIndex]?.worker;
-    if (!worker || drag?.phase === 'saving') return;
+    const column = slot && layout.columns[slot.columnIndex];
+    if (!column || drag?.phase === 'saving') return;
     const card = findCard(layout, metrics, point);
-    if (card && isActiveStatus(card.appointment.status)) {
-      if (isOffline) return;
+    const isBlocked = column.blocks.some(({ start, end }) => start <= slot.minute && slot.minute < end);
+    if (card === undefined && !isBlocked) {
+      playHaptic('impact');
+      openSlotMenu(column.worker, date, toInstant(date, slot.minute, timeZone));
+    } else if (card && isActiveStatus(card.appointment.status) && !isOffline) {
       const origin = { columnIndex: slot.columnIndex, minute: card.start };
+      playHaptic('impact');
       holdCard({ phase: 'held', card, origin, slot: origin });
-    } else {
-      openSlotMenu(worker, date, toInstant(date, slot.minute, timeZone));
     }
-    playHaptic('impact');
   }
 
   function onHoldMove(offset: DragOffset): void {
