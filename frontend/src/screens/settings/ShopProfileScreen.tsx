@@ -1,4 +1,4 @@
-import { SOCIAL_NETWORKS } from '@chairday/domain';
+import { SOCIAL_NETWORKS, type SocialNetwork } from '@chairday/domain';
 import { useState, type ReactNode } from 'react';
 import { Controller, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -13,9 +13,16 @@ import {
   type ProfileValues,
 } from '../../components/settings/profile-form';
 import { pickChangedFields, useShopSaver } from '../../components/settings/use-shop-draft';
-import { Card, Column, Icon, Screen, Section } from '../../components/ui';
+import { Card, Column, Icon, Screen, Section, type IconName } from '../../components/ui';
 import { useShop } from '../../hooks/use-shop';
 import { useZodForm } from '../../hooks/use-zod-form';
+
+const LINK_ICONS: Record<SocialNetwork, IconName> = {
+  instagram: 'logo-instagram',
+  facebook: 'logo-facebook',
+  tiktok: 'logo-tiktok',
+  website: 'link-outline',
+};
 
 interface SectionProps {
   form: UseFormReturn<ProfileInput, unknown, ProfileValues>;
@@ -82,9 +89,7 @@ function LinksSection({ form: { control } }: SectionProps): ReactNode {
                 network === 'website' ? 'settings.profile.websitePlaceholder' : 'settings.profile.handlePlaceholder',
               )}
               returnKeyType="done"
-              trailing={
-                <Icon name={network === 'website' ? 'link-outline' : `logo-${network}`} color="textSecondary" />
-              }
+              trailing={<Icon name={LINK_ICONS[network]} color="textSecondary" />}
             />
           ))}
         </Column>
