@@ -3,6 +3,7 @@ import { usePreferencesStore } from '@chairday/frontend/src/stores/preferences';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { preventLockedScroll } from './touch-scroll-lock';
 
 declare global {
   /** Lets the screenshots show one state in each language. */
@@ -26,6 +27,7 @@ export function DirectionRoot({ children }: { children?: ReactNode }): ReactNode
 
 export function setUpBrowserPreview(): void {
   document.head.append(Object.assign(document.createElement('style'), { textContent: PHONE_STYLES }));
+  document.addEventListener('touchmove', preventLockedScroll, { passive: false });
   globalThis.changePreviewLanguage = (language) => usePreferencesStore.setState({ language });
 }
 
