@@ -1,24 +1,18 @@
 import {
   appointmentStateSchema,
   needsSlotCheck,
-  Refusal,
   type AppointmentChangeResult,
   type AppointmentEvent,
 } from '@chairday/domain';
 import type { Transaction } from 'firebase-admin/firestore';
-import { logger } from 'firebase-functions/logger';
 import { refreshCustomerSummaries } from '../customers/refresh-summary';
 import { enqueueChangeMessages } from '../notifications/enqueue-change-messages';
 import { getShopCollection, listData, readRequiredDocuments, type ShopScope } from '../platform/firestore';
+import { runOptimisticTransaction } from '../platform/optimistic-transaction';
 import { allocateSlots, type Allocation } from './allocate-slots';
 import type { ChangeContext, ChangeRequest, CommittedChange } from './appointment-change';
 import { readScheduleRules } from './schedule-snapshot';
-import { isStaleWorkerDayError, readWorkerDays, writeWorkerDay } from './worker-day-store';
-
-/** Each failed attempt means that another request has committed. */
-const MAX_ATTEMPT_COUNT = 10;
-
-type ChangeOutcome = CommittedChange & { customerIds: (string | null)[] };
+import { readWorkerDays, writeWorkerDays } from './worker-day-store';
 
 /** Events never change, so they are read outside the transaction and take no lock. */
 export async function readChangeEvents(scope: ShopScope, changeId: string): Promise<AppointmentEvent[]> {
@@ -69,7 +63,7 @@ async function runChange(
   transaction: Transaction,
   context: ChangeContext,
   { changeId, createPlan }: ChangeRequest,
-): Promise<ChangeOutcome> {
+): Promise<CommittedChange & { customerIds: (string | null)[] }> {
   const eventCollection = getShopCollection(context, 'appointment_events');
   const firstEvent = (await transaction.get(eventCollection.doc(`${changeId}_0`))).data();
   if (firstEvent) {
@@ -80,10 +74,11 @@ async function runChange(
   const plan = await createPlan(transaction);
   const touched = plan.changes.flatMap(({ before, after }) => (before ? [before, after] : [after]));
   const checked = plan.changes.filter(needsSlotCheck).map((change) => change.after);
-  const [rules, { days, updateTimes }] = await Promise.all([
+  const [rules, storedDays] = await Promise.all([
     readScheduleRules(transaction, context, checked),
     readWorkerDays(context, touched),
   ]);
+  const days = storedDays.map(({ day }) => day);
   const allocation = allocateSlots(context, plan, rules, days);
   const committed = createCommittedChange(context, changeId, allocation);
 
@@ -91,24 +86,10 @@ async function runChange(
     transaction.set(getShopCollection(context, 'appointments').doc(appointment.id), appointment);
   }
   for (const event of committed.events) transaction.create(eventCollection.doc(event.id), event);
-  for (const day of allocation.workerDays) writeWorkerDay(transaction, context, day, updateTimes.get(day.id));
+  writeWorkerDays(transaction, context, storedDays, allocation.workerDays);
   enqueueChangeMessages(transaction, context, committed);
   plan.writeRelatedDocuments?.(committed.appointments);
   return { ...committed, customerIds: touched.map((appointment) => appointment.customer_id) };
-}
-
-async function runChangeTransaction(context: ChangeContext, request: ChangeRequest): Promise<ChangeOutcome> {
-  for (let attemptCount = 1; ; attemptCount += 1) {
-    try {
-      return await context.db.runTransaction((transaction) => runChange(transaction, context, request));
-    } catch (error) {
-      if (!isStaleWorkerDayError(error)) throw error;
-      if (attemptCount < MAX_ATTEMPT_COUNT) continue;
-      // A missing index has the same status code, so the cause must reach the log.
-      logger.warn(`A change in shop ${context.shop.id} failed ${attemptCount} times`, error);
-      throw new Refusal('contention', `A slot document changed during each of ${attemptCount} attempts`);
-    }
-  }
 }
 
 /**
@@ -119,7 +100,9 @@ export async function commitAppointmentChange(
   context: ChangeContext,
   request: ChangeRequest,
 ): Promise<AppointmentChangeResult> {
-  const { appointments, skipped, customerIds } = await runChangeTransaction(context, request);
+  const { appointments, skipped, customerIds } = await runOptimisticTransaction(context.db, (transaction) =>
+    runChange(transaction, context, request),
+  );
   await refreshCustomerSummaries(context, customerIds);
   return { change_id: request.changeId, appointments, skipped };
 }

@@ -12,6 +12,7 @@ import type { ChangePlan } from '../appointments/appointment-change';
 import { commitAppointmentChange } from '../appointments/commit-change';
 import type { MemberContext } from '../platform/dependencies';
 import { getRequiredData, getShopCollection, listData } from '../platform/firestore';
+import { writeIfUnchanged } from '../platform/optimistic-transaction';
 
 const MAX_HISTORY_LENGTH = 50;
 
@@ -67,12 +68,15 @@ async function planWrites(
 
   const plan = await createPlan(transaction, stored);
   const sale = createNextVersion(context, changeId, plan, stored);
-  const daySales = listData(await transaction.get(sales.where('date', '==', sale.date)));
+  // Every sale of the day rewrites this marker, so it stands in for a lock on the query that follows it.
+  const dayMarker = await context.db.doc(`shops/${context.shop.id}/sale_days/${sale.date}`).get();
+  const daySales = listData(await sales.where('date', '==', sale.date).get());
   const payments = summarizeDayPayments([...daySales.filter((other) => other.id !== saleId), sale]);
   return {
     changes: plan.appointment ? [{ kind: plan.kind, ...plan.appointment }] : [],
     writeRelatedDocuments: () => {
       transaction.set(sales.doc(saleId), sale);
+      writeIfUnchanged(transaction, dayMarker, { change_id: changeId });
       transaction.set(
         getShopCollection(context, 'daily_stats').doc(sale.date),
         { date: sale.date, payments },
