@@ -29,3 +29,12 @@ export function findTransitionRefusal(
   if ((status === 'completed' || status === 'no_show') && now < appointment.start) return 'not_started';
   return null;
 }
+
+/** True without a sale, when the appointment is completed or recording a sale at `now` would complete it. */
+export function isAwaitingPayment(
+  appointment: { status: AppointmentStatus; start: number; sale_id: string | null },
+  now: number,
+): boolean {
+  if (appointment.sale_id !== null) return false;
+  return appointment.status === 'completed' || findTransitionRefusal(appointment, 'completed', now) === null;
+}

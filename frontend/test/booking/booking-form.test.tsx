@@ -137,3 +137,18 @@ test('a status change that fails is rolled back', async () => {
   await app.press('button', /Jonas Weber/);
   expect(await screen.findByRole('button', { name: 'Cancel appointment' })).toBeOnTheScreen();
 });
+
+test('an early customer starts at the current minute without a confirmation', async () => {
+  const testShop = await createLiveBookableShop();
+  await createTestAppointment(testShop, { start: getShopInstant(testShop, '15:00') });
+  const app = await renderApp({ testShop });
+  await app.press('button', /Jonas Weber/);
+  await app.press('button', 'Reschedule');
+
+  await app.press('button', 'They are here: start now');
+  await app.press('button', /^Move to today/);
+
+  await screen.findByText(/^Jonas Weber moved to/);
+  const [appointment] = await listDocuments(testShop, 'appointments');
+  expect(appointment?.start).toBeLessThanOrEqual(Date.now());
+});

@@ -1,7 +1,7 @@
-import { MINUTE_MS, type Appointment } from '@chairday/domain';
+import { isAwaitingPayment, MINUTE_MS, type Appointment } from '@chairday/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useToday } from '../../hooks/use-clock';
+import { useCurrentMinute, useToday } from '../../hooks/use-clock';
 import { useFormatter } from '../../hooks/use-formatter';
 import { joinDetails } from '../../i18n/join-details';
 import { useBookingText } from '../booking/use-booking-text';
@@ -21,6 +21,7 @@ export function AppointmentFacts({ appointment, onSelectOccurrence }: Appointmen
   const { t } = useTranslation();
   const { formatDay, formatDuration, formatList, formatMoney, formatTimeRange } = useFormatter();
   const { formatServices, getWorkerName } = useBookingText();
+  const now = useCurrentMinute();
   const today = useToday();
   const { date, start, end, status, source, notes, series_id, customer_id } = appointment;
   const workerName = getWorkerName(appointment.worker_id);
@@ -48,7 +49,7 @@ export function AppointmentFacts({ appointment, onSelectOccurrence }: Appointmen
         }
         maxLineCount={0}
       />
-      {status === 'completed' && <PaymentRow appointment={appointment} />}
+      {(status === 'completed' || isAwaitingPayment(appointment, now)) && <PaymentRow appointment={appointment} />}
       {series_id !== null && (
         <SeriesRow appointment={appointment} seriesId={series_id} onSelectOccurrence={onSelectOccurrence} />
       )}

@@ -14,11 +14,14 @@ export function PaymentRow({ appointment }: { appointment: Appointment }): React
   const paidTitle = sale
     ? t('booking.detail.paidAmount', { amount: formatMoney(getSaleTotal(sale)) })
     : t('booking.detail.paid');
+  const unpaidHint = t(
+    appointment.status === 'completed' ? 'booking.detail.unpaid' : 'booking.detail.paymentCompletes',
+  );
   return (
     <ListRow
       icon="card-outline"
       title={isPaid ? paidTitle : t('booking.addPayment')}
-      subtitle={t(isPaid ? 'booking.detail.seePayment' : 'booking.detail.unpaid')}
+      subtitle={isPaid ? t('booking.detail.seePayment') : unpaidHint}
       requiresConnection={!isPaid}
       onPress={() => openSheet(<PaymentSheet appointment={appointment} />)}
     />

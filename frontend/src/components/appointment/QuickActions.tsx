@@ -1,7 +1,9 @@
-import { createWhatsAppGreeting, isActiveStatus, type Appointment } from '@chairday/domain';
+import { createWhatsAppGreeting, getNextVisitDate, isActiveStatus, type Appointment } from '@chairday/domain';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
+import { useCustomerQuery } from '../../api/customers';
+import { useToday } from '../../hooks/use-clock';
 import { useShop } from '../../hooks/use-shop';
 import { openDialer, openWhatsApp } from '../../services/contact-links';
 import { createThemedStyles, RADIUS, SHADOWS, SPACING } from '../../theme';
@@ -33,6 +35,10 @@ export function QuickActions({ appointment }: { appointment: Appointment }): Rea
   const close = useCloseSheet();
   const { customer_id, customer_phone, worker_id, services, status } = appointment;
   const isActive = isActiveStatus(status);
+  const today = useToday();
+  const intervalDays = useCustomerQuery(customer_id).data?.summary.usual_interval_days ?? null;
+  // A missed or cancelled visit is still owed, so its search starts today.
+  const nextVisitDate = status === 'completed' ? getNextVisitDate(appointment.date, intervalDays, today) : today;
 
   function replaceSheet(sheet: ReactElement): void {
     close();
@@ -77,6 +83,7 @@ export function QuickActions({ appointment }: { appointment: Appointment }): Rea
           onPress={() =>
             replaceSheet(
               <NewAppointmentSheet
+                date={nextVisitDate}
                 customerId={customer_id}
                 workerId={worker_id}
                 serviceIds={services.map((service) => service.service_id)}

@@ -4,6 +4,7 @@ import { SegmentedControl } from '../ui';
 import { selectCustomer, selectServices, selectWorker, type BookingCustomer } from './booking-draft';
 import { CustomerCard } from './CustomerCard';
 import { ServicePicker } from './ServicePicker';
+import { StartNowChip } from './StartNowChip';
 import { TimePicker } from './TimePicker';
 import type { BookingForm } from './use-booking-form';
 import type { BookingOptions } from './use-booking-options';
@@ -48,6 +49,7 @@ export function BookingFields({ form, mode, options, customer }: BookingFieldsPr
           />
         </>
       )}
+      {mode === 'reschedule' && <StartNowChip form={form} />}
       <WorkerPicker
         workers={options.workers}
         serviceIds={serviceIds}

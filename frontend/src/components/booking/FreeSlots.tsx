@@ -2,6 +2,7 @@ import { addDays, hasAllServices, type AssignmentQuery } from '@chairday/domain'
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '../../hooks/use-clock';
+import { useFormatter } from '../../hooks/use-formatter';
 import { Card, Column, Notice, Text } from '../ui';
 import { selectStart } from './booking-draft';
 import { NextFreeDate } from './NextFreeDate';
@@ -13,6 +14,7 @@ import type { BookingForm } from './use-booking-form';
 export function FreeSlots({ form, query }: { form: BookingForm; query: AssignmentQuery }): ReactNode {
   const { draft, criteria, assignment, setDraft, editDraft } = form;
   const { t } = useTranslation();
+  const { formatTime } = useFormatter();
   const today = useToday();
   const freeStarts = listSlots(query, draft.date).map((slot) => slot.start);
   const [firstStart] = freeStarts;
@@ -23,7 +25,12 @@ export function FreeSlots({ form, query }: { form: BookingForm; query: Assignmen
       setDraft((latest) => selectStart(latest, firstStart, 'listed'));
   }, [draft.isSeekingSlot, firstStart, setDraft]);
 
-  if (serviceIds.length === 0) return <Notice tone="neutral" message={t('booking.when.needsService')} />;
+  if (serviceIds.length === 0) {
+    const message = draft.time
+      ? t('booking.when.needsServiceForTime', { time: formatTime(draft.time.start) })
+      : t('booking.when.needsService');
+    return <Notice tone="neutral" message={message} />;
+  }
   if (!query.workers.some((worker) => hasAllServices(worker, serviceIds))) {
     const message = t(criteria.workerId === null ? 'booking.worker.noneQualified' : 'booking.worker.notQualified');
     return <Notice tone="warning" message={message} />;

@@ -1,6 +1,7 @@
-import { toInstant, toMinuteOfDay } from '@chairday/domain';
+import { addDays, countDaysBetween, toInstant, toMinuteOfDay } from '@chairday/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useToday } from '../../hooks/use-clock';
 import { useShop } from '../../hooks/use-shop';
 import { CalendarSheet } from '../calendar/CalendarSheet';
 import { DayStrip } from '../calendar/DayStrip';
@@ -15,6 +16,9 @@ export function TimePicker({ form }: { form: BookingForm }): ReactNode {
   const { draft, dayQuery, editDraft } = form;
   const { t } = useTranslation();
   const { timezone } = useShop();
+  const today = useToday();
+  // The strip counts its weeks from today, so the first one holds no past day.
+  const firstDate = addDays(today, Math.floor(countDaysBetween(today, draft.date) / 7) * 7);
   const changeDate = (date: string): void => editDraft((latest) => selectDate(latest, date, timezone));
 
   function openOtherTime(): void {
@@ -40,7 +44,7 @@ export function TimePicker({ form }: { form: BookingForm }): ReactNode {
   );
   return (
     <Section title={t('booking.when.title')} action={actions}>
-      <DayStrip date={draft.date} onSelect={changeDate} />
+      <DayStrip date={draft.date} firstDate={firstDate} onSelect={changeDate} />
       <QueryContent query={dayQuery} skeleton={<SlotGridSkeleton />}>
         {(query) => <FreeSlots form={form} query={query} />}
       </QueryContent>

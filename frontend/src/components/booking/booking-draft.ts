@@ -18,8 +18,9 @@ export type BookingCustomer =
  * - `kept`: stored, or chosen for other services or another worker. It is refused with the reason.
  * - `carried`: the same time on a newly chosen date. It is deselected without a message.
  * - `custom`: entered as another time. The member can confirm an override.
+ * - `now`: the minute at which the customer arrived. Like `kept`, but the minimum notice does not apply.
  */
-export type StartOrigin = 'listed' | 'kept' | 'carried' | 'custom';
+export type StartOrigin = 'listed' | 'kept' | 'carried' | 'custom' | 'now';
 
 export interface BookingDraft {
   /** Null until the customer step is done. */

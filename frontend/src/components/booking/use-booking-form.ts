@@ -1,9 +1,11 @@
 import {
   assignWorker,
   isStrictViolation,
+  omitOverridden,
   type Appointment,
   type Assignment,
   type AssignmentQuery,
+  type OverridableViolation,
   type SlotViolation,
 } from '@chairday/domain';
 import { useState, type Dispatch, type SetStateAction } from 'react';
@@ -26,6 +28,8 @@ export interface BookingForm {
   criteria: SlotCriteria;
   /** What saving would book. Undefined while the services or a usable start are missing. */
   assignment: Assignment | undefined;
+  /** Overrides that saving sends without a confirmation. */
+  impliedOverrides: OverridableViolation[];
   /** The rules that the chosen start breaks, whether or not it can be saved. */
   violations: SlotViolation[];
   /** Continues the edit from the values that another device has stored. */
@@ -51,7 +55,8 @@ export function useBookingForm(initialDraft: BookingDraft, appointment: Appointm
   const { time } = draft;
   const candidate =
     dayQuery.data && time && criteria.services.length > 0 ? assignWorker(dayQuery.data, time.start) : undefined;
-  const violations = candidate?.violations ?? [];
+  const impliedOverrides: OverridableViolation[] = time?.origin === 'now' ? ['min_notice'] : [];
+  const violations = omitOverridden(candidate?.violations ?? [], impliedOverrides);
   const isRefused = time?.origin === 'custom' ? violations.some(isStrictViolation) : violations.length > 0;
 
   return {
@@ -61,7 +66,8 @@ export function useBookingForm(initialDraft: BookingDraft, appointment: Appointm
     optionsQuery,
     dayQuery,
     criteria,
-    assignment: isRefused ? undefined : candidate,
+    assignment: candidate && !isRefused ? { ...candidate, violations } : undefined,
+    impliedOverrides,
     violations: time?.origin === 'carried' ? [] : violations,
     editDraft(getDraft) {
       setDraft(getDraft);

@@ -79,7 +79,7 @@ export function useSubmitBooking(
         notes,
         recurrence,
         scope,
-        overrides,
+        overrides: [...overrides, ...form.impliedOverrides],
       });
     if (recurrence === null) {
       saveDraft();

@@ -1,4 +1,4 @@
-import { getSaleTotal, type Appointment, type PaymentMethod, type Sale } from '@chairday/domain';
+import { getSaleTotal, sumBy, type Appointment, type PaymentMethod, type Sale } from '@chairday/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -95,8 +95,9 @@ export function RecordedSales({ sales, appointments }: { sales: Sale[]; appointm
 
 export function UnpaidAppointments({ appointments }: { appointments: Appointment[] }): ReactNode {
   const { t } = useTranslation();
+  const totalMinor = sumBy(appointments, (appointment) => appointment.price_minor);
   return (
-    <Section title={t('sales.day.unpaid')}>
+    <Section title={t('sales.day.unpaid')} action={<RowAmount amountMinor={totalMinor} />}>
       <ListCard>
         {appointments.map((appointment) => (
           <UnpaidRow key={appointment.id} appointment={appointment} />

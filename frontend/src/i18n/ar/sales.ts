@@ -64,7 +64,7 @@ export const sales: Translation<typeof source> = {
     saleCount_many: '{{count}} دفعة',
     saleCount_other: '{{count}} دفعة',
     breakdown: 'الخدمات {{services}} · المنتجات {{products}} · الإكراميات {{tips}}',
-    unpaid: 'مكتملة دون دفعة مسجلة',
+    unpaid: 'دون دفعة مسجلة',
     recorded: 'المسجلة',
     corrected: 'مصحَّحة',
     voided: 'ملغاة',

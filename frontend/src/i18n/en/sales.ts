@@ -58,7 +58,7 @@ export const sales = {
     saleCount_one: '{{count}} payment',
     saleCount_other: '{{count}} payments',
     breakdown: 'Services {{services}} · Products {{products}} · Tips {{tips}}',
-    unpaid: 'Completed, no payment recorded',
+    unpaid: 'No payment recorded',
     recorded: 'Recorded',
     corrected: 'Corrected',
     voided: 'Voided',

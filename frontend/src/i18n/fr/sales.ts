@@ -61,7 +61,7 @@ export const sales: Translation<typeof source> = {
     saleCount_one: '{{count}} paiement',
     saleCount_other: '{{count}} paiements',
     breakdown: 'Prestations {{services}} · Produits {{products}} · Pourboires {{tips}}',
-    unpaid: 'Terminés, sans paiement enregistré',
+    unpaid: 'Sans paiement enregistré',
     recorded: 'Enregistrés',
     corrected: 'Corrigé',
     voided: 'Annulé',

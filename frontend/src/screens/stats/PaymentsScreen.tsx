@@ -1,4 +1,4 @@
-import { getPeriod, type Appointment, type DailyStats, type Sale } from '@chairday/domain';
+import { getPeriod, isAwaitingPayment, type Appointment, type DailyStats, type Sale } from '@chairday/domain';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppointmentsQuery } from '../../api/appointments';
@@ -10,7 +10,7 @@ import { RecordedSales, UnpaidAppointments } from '../../components/sales/SaleLi
 import { PeriodStepper } from '../../components/stats/PeriodStepper';
 import { ReportSkeleton } from '../../components/stats/ReportSkeleton';
 import { Button, combineQueries, EmptyState, openSheet, QueryContent, Screen } from '../../components/ui';
-import { useToday } from '../../hooks/use-clock';
+import { useCurrentMinute, useToday } from '../../hooks/use-clock';
 import { useShop } from '../../hooks/use-shop';
 import type { ShopScreenProps } from '../../navigation/routes';
 
@@ -22,7 +22,8 @@ interface DayPaymentsContentProps {
 
 function DayPaymentsContent({ days: [day], sales, appointments }: DayPaymentsContentProps): ReactNode {
   const { t } = useTranslation();
-  const unpaid = appointments.filter(({ status, sale_id }) => status === 'completed' && sale_id === null);
+  const now = useCurrentMinute();
+  const unpaid = appointments.filter((appointment) => isAwaitingPayment(appointment, now));
   if (sales.length === 0 && unpaid.length === 0) {
     return (
       <EmptyState illustration="receipt" title={t('sales.day.emptyTitle')} message={t('sales.day.emptyMessage')} />
