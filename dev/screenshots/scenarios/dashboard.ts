@@ -36,5 +36,5 @@ export const scenarios: Scenario[] = [
   { name: 'setup', createShop: createLiveTestShop },
   { name: 'idle', createShop: createIdleShop },
   { name: 'needs-you', createShop: createShopWithOpenWork },
-  { name: 'unmarked', createShop: createShopWithOpenWork, run: (app) => app.press('button', 'visits to mark') },
+  { name: 'unmarked', createShop: createShopWithOpenWork, run: (app) => app.press('button', 'visits to complete') },
 ];

@@ -32,7 +32,7 @@ test('past appointments are completed together, except a deselected one', async 
   ];
   const app = await openApp({ user: testShop.owner, shopId: testShop.shop.id });
 
-  await app.press('button', '3 visits to mark');
+  await app.press('button', '3 visits to complete');
   await app.press('checkbox', 'Sam Price');
   await app.press('button', 'Mark 2 completed');
 

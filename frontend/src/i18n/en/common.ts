@@ -52,7 +52,7 @@ export const common = {
   loading: 'Loading',
   cannotOpenLink: 'No app on this phone can open that.',
   noMatches: 'Nothing matches your search.',
-  offlineBanner: 'Offline · changes are paused until you reconnect',
+  offlineBanner: 'Offline · reconnect to make changes',
   loadFailed: 'This could not be loaded',
   crash: {
     title: 'This screen stopped working',
