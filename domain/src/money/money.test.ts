@@ -43,6 +43,10 @@ test.each([
   expect(createMoneyFormatter(currency, 'en')(amountMinor)).toBe(expected);
 });
 
+test('createMoneyFormatter uses ASCII digits and separators in a locale with Arabic digits', () => {
+  expect(createMoneyFormatter('EGP', 'ar-EG')(123_450)).toContain('1,234.50');
+});
+
 test('applyPercent rounds half a minor unit up', () => {
   expect(applyPercent(1005, 50)).toBe(503);
 });

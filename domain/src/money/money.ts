@@ -58,7 +58,10 @@ export function createMoneyFormatter(currency: string, locale: string): (amountM
   const fractionFormat = createFormat(decimals);
   return (amountMinor) => {
     const amount = amountMinor / 10 ** decimals;
+    const text = (Number.isInteger(amount) ? wholeFormat : fractionFormat).format(amount);
+    // Hermes on iOS ignores the numbering system of `locale`, and uses Arabic digits and separators in many regions.
+    const asciiText = toAsciiDigits(text).replace(/٬/g, ',');
     // French groups digits with a narrow no-break space, which is too thin to see in the app's typeface.
-    return (Number.isInteger(amount) ? wholeFormat : fractionFormat).format(amount).replace(/\u202f/g, '\u00a0');
+    return asciiText.replace(/\u202f/g, '\u00a0');
   };
 }

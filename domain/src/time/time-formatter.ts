@@ -17,6 +17,13 @@ const DATE_STYLES = {
   weekdayNarrow: { weekday: 'narrow' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
+/** Hermes cannot combine `timeStyle` with `hourCycle`: iOS ignores the cycle, and Android counts hours from 1 to 24. */
+const TIME_STYLES = {
+  h12: { hour: 'numeric', minute: '2-digit', hourCycle: 'h12' },
+  h23: { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' },
+  locale: { timeStyle: 'short' },
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
+
 const REFERENCE_SUNDAY = '2023-01-01';
 
 export type DateStyle = keyof typeof DATE_STYLES;
@@ -38,7 +45,7 @@ export interface TimeFormatterOptions {
 /** Intl formats wall-clock values in UTC only, so its time zone support is never relied on. */
 export function createTimeFormatter({ locale, timeZone, hourCycle }: TimeFormatterOptions): TimeFormatter {
   const dateFormats: Partial<Record<DateStyle, Intl.DateTimeFormat>> = {};
-  const timeFormat = new Intl.DateTimeFormat(locale, { timeStyle: 'short', hourCycle, timeZone: 'UTC' });
+  const timeFormat = new Intl.DateTimeFormat(locale, { ...TIME_STYLES[hourCycle ?? 'locale'], timeZone: 'UTC' });
 
   function formatDate(date: string, style: DateStyle): string {
     dateFormats[style] ??= new Intl.DateTimeFormat(locale, { ...DATE_STYLES[style], timeZone: 'UTC' });
