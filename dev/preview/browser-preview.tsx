@@ -2,7 +2,7 @@ import type { Language } from '@chairday/domain';
 import { usePreferencesStore } from '@chairday/frontend/src/stores/preferences';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Appearance, StyleSheet, View } from 'react-native';
 import { preventLockedScroll } from './touch-scroll-lock';
 
 declare global {
@@ -28,6 +28,9 @@ export function DirectionRoot({ children }: { children?: ReactNode }): ReactNode
 export function setUpBrowserPreview(): void {
   document.head.append(Object.assign(document.createElement('style'), { textContent: PHONE_STYLES }));
   document.addEventListener('touchmove', preventLockedScroll, { passive: false });
+  // React Native for Web lacks these two functions.
+  Object.assign(Appearance, { setColorScheme: () => undefined });
+  Object.assign(AccessibilityInfo, { sendAccessibilityEvent: () => undefined });
   globalThis.changePreviewLanguage = (language) => usePreferencesStore.setState({ language });
 }
 

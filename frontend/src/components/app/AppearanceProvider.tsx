@@ -1,6 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
 import { useLayoutEffect, type ReactNode } from 'react';
-import { useColorScheme, View } from 'react-native';
+import { Appearance, useColorScheme, View } from 'react-native';
 import { getDeviceLanguage, i18next } from '../../i18n';
 import { LanguageContext } from '../../i18n/language-context';
 import { usePreferencesStore } from '../../stores/preferences';
@@ -16,6 +16,11 @@ export function AppearanceProvider({ children }: { children: ReactNode }): React
   useLayoutEffect(() => {
     void i18next.changeLanguage(language);
   }, [language]);
+
+  // Share sheets, pickers, text menus and the system bars follow the native setting.
+  useLayoutEffect(() => {
+    Appearance.setColorScheme(preferences.colorScheme ?? 'unspecified');
+  }, [preferences.colorScheme]);
 
   return (
     <ColorSchemeContext value={isDark ? 'dark' : 'light'}>

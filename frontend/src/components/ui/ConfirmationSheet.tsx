@@ -7,6 +7,7 @@ import { SPACING } from '../../theme';
 import { Button } from './Button';
 import { openSheet, useCloseSheet } from './sheet-store';
 import { SheetSurface } from './SheetSurface';
+import { SheetTitle } from './SheetTitle';
 import { Column } from './Stack';
 import { Text } from './Text';
 
@@ -32,9 +33,7 @@ function ConfirmationSheet({
   return (
     <SheetSurface canSwipeToClose onCloseRequest={close}>
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.text}>
-        <Text variant="header" role="heading">
-          {title}
-        </Text>
+        <SheetTitle>{title}</SheetTitle>
         {message !== undefined && <Text color="textSecondary">{message}</Text>}
       </ScrollView>
       <Column gap="sm" style={styles.actions}>

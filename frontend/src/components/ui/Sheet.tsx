@@ -8,6 +8,7 @@ import { askToDiscardChanges } from './ConfirmationSheet';
 import { IconButton } from './IconButton';
 import { useCloseSheet } from './sheet-store';
 import { SheetSurface } from './SheetSurface';
+import { SheetTitle } from './SheetTitle';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
 
@@ -80,9 +81,9 @@ export function Sheet({
         <Row gap="md">
           {leading}
           <Column isFlexible>
-            <Text variant={leading ? 'title' : 'header'} role="heading" numberOfLines={2} maxFontSizeMultiplier={1.5}>
+            <SheetTitle variant={leading ? 'title' : 'header'} numberOfLines={2} maxFontSizeMultiplier={1.5}>
               {title}
-            </Text>
+            </SheetTitle>
             {subtitle !== undefined && (
               <Text variant="secondary" color="textSecondary" numberOfLines={2}>
                 {subtitle}

@@ -1,9 +1,10 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { useIsRtl } from '../../i18n/language-context';
 import { getTextStyle, useColors, type ColorName, type FontWeight, type TextVariant } from '../../theme';
 
 export interface TextProps extends NativeTextProps {
+  ref?: Ref<NativeText>;
   variant?: TextVariant;
   color?: ColorName;
   weight?: FontWeight;
