@@ -18,7 +18,6 @@ function restrictImports(files, patterns) {
 
 const FRONTEND_BANS = [
   banWorkspaces('backend', 'dev'),
-  { regex: '^date-fns$', message: 'Import date-fns/<function>: Metro bundles the whole index.' },
   { regex: '^@expo/vector-icons$', message: 'Use Icon from components/ui: the index bundles every icon font.' },
 ];
 const FIREBASE_BAN = { regex: '^firebase(/|$)', message: 'All Firebase use belongs in frontend/src/api.' };

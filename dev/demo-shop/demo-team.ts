@@ -58,7 +58,7 @@ export const YUSUF: DemoWorker = {
   usualBookings: [['skin-fade'], ['skin-fade'], ['hot-towel-shave'], ['cut-and-beard'], ['beard-shape'], ['kids-cut']],
 };
 
-export const DANI: DemoWorker = {
+const DANI: DemoWorker = {
   id: 'dani',
   name: 'Dani',
   phone: '+4915100000904',

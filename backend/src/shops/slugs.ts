@@ -14,7 +14,7 @@ export function getSlugsCollection(db: Firestore): CollectionReference<z.output<
 }
 
 /** Lower-case ASCII words joined by hyphens. Accented, Arabic, Cyrillic and Greek letters are transliterated. */
-export function createSlugBase(name: string): string {
+function createSlugBase(name: string): string {
   const slug = slugify(name, { lower: true, strict: true });
   return slug.slice(0, MAX_BASE_LENGTH).replace(/-$/, '') || FALLBACK_BASE;
 }

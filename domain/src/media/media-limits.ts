@@ -1,6 +1,6 @@
 export const MAX_PHOTO_EDGE_PX = 1600;
 export const THUMBNAIL_EDGE_PX = 480;
-export const MAX_VIDEO_DURATION_S = 60;
+const MAX_VIDEO_DURATION_S = 60;
 export const MAX_STORY_COUNT = 60;
 
 export const MEDIA_FORMATS = {

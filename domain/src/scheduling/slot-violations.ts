@@ -15,7 +15,7 @@ export const overridableViolationSchema = z.enum([
 export type OverridableViolation = z.output<typeof overridableViolationSchema>;
 
 /** Parts of the free slot rule that nobody may break. Each is also a refusal reason. */
-export const strictViolationSchema = z.enum(['slot_taken', 'worker_inactive', 'service_not_assigned', 'past_midnight']);
+const strictViolationSchema = z.enum(['slot_taken', 'worker_inactive', 'service_not_assigned', 'past_midnight']);
 export type StrictViolation = z.output<typeof strictViolationSchema>;
 
 export const slotViolationSchema = z.enum([...strictViolationSchema.options, ...overridableViolationSchema.options]);

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { TestShop } from '@chairday/backend/test/support';
 
 /** A URL that the backend accepts as one of the shop's files. */
-export function createMediaUrl({ settings, shop }: TestShop, extension = 'jpg'): string {
+function createMediaUrl({ settings, shop }: TestShop, extension = 'jpg'): string {
   return `${settings.MEDIA_PUBLIC_URL}/shops/${shop.id}/${randomUUID()}.${extension}`;
 }
 
