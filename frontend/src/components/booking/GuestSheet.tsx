@@ -58,9 +58,7 @@ export function GuestSheet({ searchText, onSelect }: GuestSheetProps): ReactNode
         label={t('booking.guest.name')}
         maxLength={LIMITS.nameLength}
         autoFocus={!isName}
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => setFocus('phone')}
+        onNext={() => setFocus('phone')}
       />
       <FormTextField
         control={control}

@@ -63,9 +63,7 @@ export function CustomerForm({ customer }: { customer: Customer | null }): React
             label={t('customers.form.name')}
             autoFocus={customer === null}
             autoComplete="off"
-            returnKeyType="next"
-            submitBehavior="submit"
-            onSubmitEditing={() => setFocus('phone')}
+            onNext={() => setFocus('phone')}
           />
           <FormTextField
             control={control}
@@ -73,9 +71,7 @@ export function CustomerForm({ customer }: { customer: Customer | null }): React
             kind="phone"
             label={t('customers.form.phone')}
             hint={t(isPhoneReplaced ? 'customers.form.phoneChangeHint' : 'customers.form.phoneHint')}
-            returnKeyType="next"
-            submitBehavior="submit"
-            onSubmitEditing={() => setFocus('email')}
+            onNext={() => setFocus('email')}
             autoComplete="off"
           />
           <FormTextField
@@ -84,9 +80,7 @@ export function CustomerForm({ customer }: { customer: Customer | null }): React
             kind="email"
             label={t('customers.form.email')}
             autoComplete="off"
-            returnKeyType="next"
-            submitBehavior="submit"
-            onSubmitEditing={() => setFocus('notes')}
+            onNext={() => setFocus('notes')}
           />
           <FormTextField
             control={control}

@@ -31,6 +31,8 @@ export interface TextFieldProps extends FieldProps, InputProps {
   /** A unit shown after the value, such as "min". */
   suffix?: string;
   trailing?: ReactNode;
+  /** Turns the return key into Next, which calls this and keeps the keyboard open. */
+  onNext?: () => void;
 }
 
 function Input({ isLtr = false, ...props }: InputProps & { isLtr?: boolean }): ReactNode {
@@ -67,6 +69,7 @@ export function TextField({
   trailing,
   placeholder,
   onBlur,
+  onNext,
   ...props
 }: TextFieldProps): ReactNode {
   const [isFocused, setIsFocused] = useState(false);
@@ -77,6 +80,7 @@ export function TextField({
         aria-label={label}
         accessibilityHint={error ?? hint}
         {...INPUT_KINDS[kind]}
+        {...(onNext && { returnKeyType: 'next', submitBehavior: 'submit', onSubmitEditing: onNext })}
         {...props}
         isLtr={LTR_KINDS.includes(kind)}
         placeholder={isLabelRaised ? placeholder : undefined}

@@ -58,9 +58,7 @@ export function PasswordScreen({ navigation, route }: NativeStackScreenProps<Aut
         label={t('auth.email')}
         autoFocus={!hasEmail}
         autoComplete="username"
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('password')}
+        onNext={() => form.setFocus('password')}
       />
       <PasswordField
         control={form.control}

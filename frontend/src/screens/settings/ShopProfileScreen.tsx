@@ -39,9 +39,7 @@ function DetailsSection({ form: { control, setFocus } }: SectionProps): ReactNod
             name="name"
             kind="name"
             label={t('settings.profile.name')}
-            returnKeyType="next"
-            submitBehavior="submit"
-            onSubmitEditing={() => setFocus('about')}
+            onNext={() => setFocus('about')}
           />
           <FormTextField
             control={control}
@@ -55,9 +53,7 @@ function DetailsSection({ form: { control, setFocus } }: SectionProps): ReactNod
             name="address"
             label={t('settings.profile.address')}
             autoComplete="street-address"
-            returnKeyType="next"
-            submitBehavior="submit"
-            onSubmitEditing={() => setFocus('phone')}
+            onNext={() => setFocus('phone')}
           />
           <FormTextField
             control={control}
