@@ -16,6 +16,10 @@ async function callAsInvitedUser({ call, setCaller, shop }: SampleContext): Prom
   return { shop_id: shop.id };
 }
 
+function createShopRequest({ shop }: SampleContext): domain.RequestOf<typeof domain.createShopOperation> {
+  return { ...domain.newShopSchema.parse(shop), request_id: createTestId() };
+}
+
 export const ACCOUNT_SAMPLES = [
   defineSample(domain.requestCodeOperation, () => ({ email: createTestEmail(), language: 'en' as const })),
   defineSample(domain.verifyCodeOperation, async ({ call }) => {
@@ -50,10 +54,11 @@ export const ACCOUNT_SAMPLES = [
     context.setCaller(await createTestMember(context, 'manager'));
     return {};
   }),
-  defineSample(domain.createShopOperation, ({ shop }) => ({
-    ...domain.newShopSchema.parse(shop),
-    request_id: createTestId(),
-  })),
+  defineSample(domain.createShopOperation, createShopRequest),
   defineSample(domain.updateShopOperation, ({ shop }) => domain.shopSettingsSchema.parse(shop)),
-  defineSample(domain.deleteShopOperation, ({ shop }) => ({ name: shop.name })),
+  defineSample(domain.deleteShopOperation, async (context) => {
+    // Another shop, whose `shop_id` replaces that of the shop on which the other samples run.
+    const otherShop = await context.call(domain.createShopOperation, createShopRequest(context));
+    return { ...otherShop, name: context.shop.name };
+  }),
 ];

@@ -4,5 +4,4 @@ import { SETUP_SAMPLES } from './setup-samples';
 
 export { PORTAL_SAMPLES } from './portal-samples';
 
-/** Every operation, in an order that one shop can serve: `deleteShop` is last. */
 export const OPERATION_SAMPLES = [...BOOKING_SAMPLES, ...SETUP_SAMPLES, ...ACCOUNT_SAMPLES];
