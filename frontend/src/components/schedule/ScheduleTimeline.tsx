@@ -8,7 +8,7 @@ import { useIsRtl } from '../../i18n/language-context';
 import { createThemedStyles, RADIUS, SPACING } from '../../theme';
 import { FLOATING_BUTTON_SIZE } from '../ui';
 import { ColumnHeader } from './ColumnHeader';
-import { createDayLayout, getOpeningMinute, type DayLayout, type DayView } from './day-layout';
+import { createDayLayout, findFirstMatch, getOpeningMinute, type DayLayout, type DayView } from './day-layout';
 import { DraggedCard } from './DraggedCard';
 import { EmptyDayHint } from './EmptyDayHint';
 import { GridBackground } from './GridBackground';
@@ -53,10 +53,12 @@ export function ScheduleTimeline({
   const metrics = useMetrics(layout);
   const gridHeight = toY(metrics, layout.range.end);
   const contentHeight = gridHeight + BOTTOM_PADDING;
-  const initialY = Math.max(toY(metrics, getOpeningMinute(layout, focusMinute)) - metrics.rowHeight / 2, 0);
+  const firstMatch = findFirstMatch(layout, view.statusFilter);
+  const openingMinute = getOpeningMinute(layout, firstMatch?.minute ?? focusMinute);
+  const initialY = Math.max(toY(metrics, openingMinute) - metrics.rowHeight / 2, 0);
 
   const verticalScroll = useVerticalScroll(initialY, contentHeight);
-  const { scrollX, slideStyle, createGesture } = useColumnScroll(metrics, onSwipeDay);
+  const { scrollX, slideStyle, createGesture } = useColumnScroll(metrics, firstMatch?.columnIndex ?? 0, onSwipeDay);
   const { drag, ...holdHandlers } = useCardDrag(data, view, layout, metrics);
   const holdGesture = useHoldGesture(metrics, { ...verticalScroll, scrollX, contentHeight }, holdHandlers);
   const columnsStyle = [styles.row, { width: metrics.columnWidth * columns.length }, slideStyle];

@@ -5,7 +5,14 @@ import {
   SAMPLE_DATE,
 } from '../../../test/support/sample-documents';
 import type { ScheduleData } from '../../api/availability';
-import { assignLanes, createDayLayout, getOpeningMinute, type DayLayout, type DayView } from './day-layout';
+import {
+  assignLanes,
+  createDayLayout,
+  findFirstMatch,
+  getOpeningMinute,
+  type DayLayout,
+  type DayView,
+} from './day-layout';
 
 function createLayout(data: Partial<ScheduleData> = {}, view: Partial<DayView> = {}): DayLayout {
   return createDayLayout(
@@ -122,4 +129,25 @@ test.each([
   [920, 780],
 ])('getOpeningMinute with the focus at minute %s returns %s for a day that starts at 540', (focusMinute, expected) => {
   expect(getOpeningMinute(createLayout(), focusMinute)).toBe(expected);
+});
+
+describe('findFirstMatch', () => {
+  const data = {
+    workers: [createSampleWorker(), createSampleWorker({ id: 'lena' })],
+    appointments: [
+      createSampleAppointment({ id: 'confirmed' }),
+      createSampleAppointment({ id: 'later', status: 'pending', start: getSampleInstant('16:00') }),
+      createSampleAppointment({ id: 'first', status: 'pending', start: getSampleInstant('15:00'), worker_id: 'lena' }),
+    ],
+  };
+
+  test('returns the minute and column of the earliest card with the status', () => {
+    const layout = createLayout(data, { statusFilter: 'pending' });
+
+    expect(findFirstMatch(layout, 'pending')).toEqual({ minute: 900, columnIndex: 1 });
+  });
+
+  test('returns undefined under the standard filter', () => {
+    expect(findFirstMatch(createLayout(data), 'standard')).toBeUndefined();
+  });
 });

@@ -132,6 +132,17 @@ export function createDayLayout(data: ScheduleData, view: DayView): DayLayout {
   return { range: { start, end }, columns };
 }
 
+/** The position of the earliest card under a filter for one status, which may otherwise be outside the viewport. */
+export function findFirstMatch(
+  { columns }: DayLayout,
+  statusFilter: StatusFilter,
+): { minute: number; columnIndex: number } | undefined {
+  if (statusFilter === 'standard' || statusFilter === 'all') return undefined;
+  return columns
+    .flatMap(({ cards }, columnIndex) => cards.map(({ start }) => ({ minute: start, columnIndex })))
+    .sort((first, second) => first.minute - second.minute)[0];
+}
+
 /** The minute at the top of the screen when a day opens: shortly before `focusMinute`, or where the day's work starts. */
 export function getOpeningMinute({ range, columns }: DayLayout, focusMinute: number | null): number {
   const starts = columns.flatMap((column) => [...column.workingRanges, ...column.cards]).map(({ start }) => start);

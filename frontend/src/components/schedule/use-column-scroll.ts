@@ -32,9 +32,13 @@ interface ColumnScroll {
  * A sideways swipe scrolls the columns, or changes the day when they all fit. This is a gesture and not a ScrollView,
  * because the platforms disagree on a ScrollView's offset in a right-to-left layout, and dragging depends on it.
  */
-export function useColumnScroll(metrics: TimelineMetrics, onSwipeDay: (dayOffset: number) => void): ColumnScroll {
+export function useColumnScroll(
+  metrics: TimelineMetrics,
+  initialColumnIndex: number,
+  onSwipeDay: (dayOffset: number) => void,
+): ColumnScroll {
   const { columnWidth, maxScrollX, directionSign } = metrics;
-  const scrollX = useSharedValue(0);
+  const scrollX = useSharedValue(Math.min(initialColumnIndex * columnWidth, maxScrollX));
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateX: -directionSign * scrollX.get() }] }));
 
   useEffect(() => scrollX.set(Math.min(scrollX.get(), maxScrollX)), [scrollX, maxScrollX]);

@@ -55,7 +55,7 @@ export function ScheduleScreen({ route }: BottomTabScreenProps<TabRoutes, 'Sched
               <NoWorkersPrompt />
             ) : (
               <ScheduleTimeline
-                key={`${date} ${String(schedule.revealedMinute)}`}
+                key={`${date} ${statusFilter} ${String(schedule.revealedMinute)}`}
                 data={data}
                 view={view}
                 focusMinute={focusMinute}
