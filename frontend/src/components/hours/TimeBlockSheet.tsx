@@ -51,8 +51,13 @@ export function TimeBlockSheet(props: TimeBlockSheetProps): ReactNode {
   const offerReassignment = useReassignmentOffer();
   const saveBlock = useSaveTimeBlockMutation();
   const deleteBlock = useDeleteTimeBlockMutation();
-  const workers = useWorkersQuery().data?.filter(({ id, active }) => active || id === block?.worker_id) ?? [];
   const [initialBlock] = useState(() => block ?? createBlock(props, timezone));
+  // The preselected worker comes first, so that their chip is in view.
+  const workers = (useWorkersQuery().data ?? [])
+    .filter(({ id, active }) => active || id === block?.worker_id)
+    .sort(
+      (first, second) => Number(second.id === initialBlock.worker_id) - Number(first.id === initialBlock.worker_id),
+    );
   const { control, formState, handleSubmit, setValue, watch } = useZodForm(
     saveTimeBlockOperation.request,
     initialBlock,
