@@ -83,6 +83,8 @@ module.exports = {
   testTimeout: 90_000,
   // An attached run shares the machine with `npm run dev`.
   maxWorkers: process.env.CHAIRDAY_ATTACH === '1' ? 1 : 2,
+  // A worker keeps each native test file's modules, and would otherwise grow to Node's heap limit.
+  workerIdleMemoryLimit: '1500MB',
   projects: [
     {
       ...createNodeProject('unit', ['<rootDir>/{domain/src,backend/src,dev}/**/*.test.{ts,tsx}']),
