@@ -53,7 +53,7 @@ export function DayCell(props: DayCellProps): ReactNode {
 const useStyles = createThemedStyles((colors) => ({
   cell: {
     width: '100%',
-    maxWidth: 52,
+    maxWidth: 47,
     minHeight: MIN_TOUCH_SIZE,
     alignItems: 'center',
     justifyContent: 'center',

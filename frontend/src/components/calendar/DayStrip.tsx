@@ -25,7 +25,7 @@ export function DayStrip({ date, onSelect, firstDate, minDate = '' }: DayStripPr
 
   return (
     <SwipeArea onSwipe={moveByWeek}>
-      <Row gap="xs">
+      <Row gap="none">
         {listDates(firstDate ?? getWeekStartDate(date, shop.week_start), 7).map((day) => (
           <Column key={day} isFlexible align="center">
             <DayCell
