@@ -8,7 +8,8 @@ import { sendPortalRequest, type PortalReply, type PortalRequest } from '../harn
 /** The app's own limit for a call that lost a lock. */
 const MAX_CONTENTION_COUNT = 4;
 const MAX_ATTEMPT_COUNT = 100;
-const RECONNECT_DELAY_MS = 100;
+/** Long enough for most abandoned requests to end, so that retries do not multiply the load. */
+const RECONNECT_DELAY_MS = 1000;
 
 export interface NetworkFaults {
   /** Its functions port can be a proxy that resets connections. */

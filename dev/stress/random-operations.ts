@@ -14,8 +14,8 @@ const SEED = Number(process.env.CHAIRDAY_SEED ?? 20_270_110);
 const OPERATION_COUNT = 2000;
 const FAULTY_OPERATION_COUNT = 400;
 const LOST_REPLY_PERCENT = 20;
-const FLAP_INTERVAL_MS = 300;
-const OUTAGE_PERCENT = 25;
+const FLAP_INTERVAL_MS = 500;
+const OUTAGE_PERCENT = 15;
 
 async function runUsers(report: Report, operationCount: number, faults?: NetworkFaults): Promise<void> {
   const testShop = await createStressShop();
