@@ -19,12 +19,14 @@ async function runBackendTasks(lanHost: string | undefined): Promise<void> {
   const { startScheduler } = await import('../servers/scheduler');
   addServer(startScheduler(environment, lanHost));
   const { ensureDemoShop } = await import('../demo-shop/demo-shop');
-  await ensureDemoShop({
+  const demoShop = await ensureDemoShop({
     environment,
     timeZone: 'Europe/Berlin',
     ownerEmail: DEMO_OWNER_EMAIL,
     managerEmail: DEMO_MANAGER_EMAIL,
   });
+  const { warmFunctions } = await import('../servers/warm-functions');
+  await warmFunctions(demoShop, environment);
 }
 
 function printSummary(lanHost: string | undefined): void {
@@ -49,7 +51,7 @@ runScript(async () => {
   console.log('Starting the emulators, the inbox and Metro…');
   await startLocalServers({ environment, includesMetro: true, lanHost });
   await runBackendTasks(lanHost).catch((error: unknown) =>
-    console.error(`The scheduler or the demo shop failed to start. ${String(error)}`),
+    console.error(`The scheduler, the demo shop or a function failed to start. ${String(error)}`),
   );
   printSummary(lanHost);
   // Only a signal or a crashed server ends this script.
