@@ -9,9 +9,11 @@ import {
   writeTestDocument,
   readDocument,
   type BookableShop,
+  type TestShop,
 } from '@chairday/backend/test/support';
 import type { AppointmentStatus, Language } from '@chairday/domain';
 import type { Page } from 'playwright-core';
+import type { AppPage } from '../../browser/open-app';
 import { fillGuestDetails, getPortalUrl, setClientAddress } from '../../browser/portal-page';
 import { seedStories } from '../../demo-shop/seed-stories';
 import type { Scenario } from '../scenario';
@@ -71,7 +73,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'link',
     isMain: true,
-    run: async (app) => {
+    run: async (app: AppPage): Promise<void> => {
       await app.press('tab', 'Shop');
       await app.press('button', 'Show QR code');
     },
@@ -79,7 +81,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'shop',
     start: 'signed-out',
-    run: async ({ page }, { shop }) => {
+    run: async ({ page }: AppPage, { shop }: TestShop): Promise<void> => {
       await page.goto(getPortalUrl(shop));
     },
   },

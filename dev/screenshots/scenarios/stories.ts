@@ -1,4 +1,4 @@
-import { createLiveTestShop, listDocuments, writeTestDocument } from '@chairday/backend/test/support';
+import { createLiveTestShop, listDocuments, writeTestDocument, type TestShop } from '@chairday/backend/test/support';
 import type { AppPage } from '../../browser/open-app';
 import { createStoryShop, openStories, pickFiles } from '../../media/story-shop';
 import type { Scenario } from '../scenario';
@@ -19,7 +19,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'uploading',
     createShop: () => createStoryShop(3),
-    run: async (app) => {
+    run: async (app: AppPage): Promise<void> => {
       await openStories(app);
       await app.network.delayCalls('createMediaUpload');
       await pickFiles(app, 'Add photos or videos', ['beard.jpg', 'pompadour.mp4']);
@@ -28,14 +28,14 @@ export const scenarios: Scenario[] = [
   },
   {
     name: 'upload-failed',
-    createShop: async () => {
+    createShop: async (): Promise<TestShop> => {
       const testShop = await createStoryShop(3);
       const [story] = await listDocuments(testShop, 'story_items');
       if (story)
         await writeTestDocument(testShop, 'story_items', { ...story, thumb_url: `${story.thumb_url}.missing` });
       return testShop;
     },
-    run: async (app) => {
+    run: async (app: AppPage): Promise<void> => {
       await openStories(app);
       await app.network.failCalls('createMediaUpload');
       await pickFiles(app, 'Add photos or videos', ['beard.jpg']);

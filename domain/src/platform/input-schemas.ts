@@ -12,12 +12,8 @@ function createInputSchema<Value>(
     .string()
     .trim()
     .min(1)
-    .transform((text, context) => {
-      const value = parseText(text);
-      if (value !== null) return value;
-      context.issues.push({ code: 'custom', input: text, ...createIssue(reason) });
-      return z.NEVER;
-    });
+    .transform((text): unknown => parseText(text))
+    .pipe(z.custom<Value>((value) => value !== null, createIssue(reason)));
 }
 
 function parseNumber(text: string): number | null {

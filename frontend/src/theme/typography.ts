@@ -42,6 +42,11 @@ export function getFontFamily(weight: FontWeight, isRtl: boolean): string {
   return (isRtl ? ARABIC_FONTS : LATIN_FONTS)[weight];
 }
 
+/** Tajawal's glyphs sit above the middle of the line by this many points. */
+export function getArabicBaselineShift(fontSize: number): number {
+  return Math.round(fontSize / 8);
+}
+
 export function getTextStyle(variant: TextVariant, isRtl: boolean, weightOverride?: FontWeight): TextStyle {
   const { weight, ...style }: TextVariantStyle = TEXT_VARIANTS[variant];
   const fontFamily = getFontFamily(weightOverride ?? weight, isRtl);
@@ -49,7 +54,6 @@ export function getTextStyle(variant: TextVariant, isRtl: boolean, weightOverrid
   // Tracking separates joined Arabic letters, and their marks need a taller line.
   const fontSize = Math.max(style.fontSize, 12);
   const lineHeight = Math.max(style.lineHeight, Math.round(fontSize * 1.35));
-  // Tajawal's glyphs sit above the middle of the line.
-  const transform = [{ translateY: Math.round(fontSize / 8) }];
+  const transform = [{ translateY: getArabicBaselineShift(fontSize) }];
   return { fontSize, lineHeight, fontFamily, transform, writingDirection: 'rtl' };
 }

@@ -1,7 +1,8 @@
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AVATAR_FILLS, AVATAR_TEXT_COLOR, RADIUS } from '../../theme';
+import { useIsRtl } from '../../i18n/language-context';
+import { AVATAR_FILLS, AVATAR_TEXT_COLOR, getArabicBaselineShift, RADIUS } from '../../theme';
 import { Text } from './Text';
 
 interface AvatarProps {
@@ -23,12 +24,14 @@ function getFill(name: string): string | undefined {
 
 /** The initials show while the photo loads, and remain if it fails. */
 export function Avatar({ name, photoUrl, size = 40 }: AvatarProps): ReactNode {
+  const fontSize = size * 0.38;
+  const translateY = useIsRtl() ? getArabicBaselineShift(fontSize) : 0;
   return (
     <View aria-hidden style={[styles.circle, { width: size, height: size, backgroundColor: getFill(name) }]}>
       <Text
         weight="semiBold"
         allowFontScaling={false}
-        style={{ color: AVATAR_TEXT_COLOR, fontSize: size * 0.38, lineHeight: size * 0.56 }}
+        style={{ color: AVATAR_TEXT_COLOR, fontSize, lineHeight: size * 0.56, transform: [{ translateY }] }}
       >
         {getInitials(name)}
       </Text>

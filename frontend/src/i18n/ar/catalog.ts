@@ -2,7 +2,7 @@ import type { catalog as source } from '../en/catalog';
 import type { Translation } from '../translation';
 
 export const catalog: Translation<typeof source> = {
-  title: 'القائمة',
+  title: 'الكتالوج',
   service: {
     tab: 'الخدمات',
     search: 'ابحث في الخدمات',
