@@ -13,7 +13,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAvailabilityQuery } from '../../api/availability';
 import { useServicesQuery } from '../../api/catalog';
-import { useCustomerQuery } from '../../api/customers';
+import { useCustomerQuery, useCustomerVisitsQuery } from '../../api/customers';
 import { useCurrentMinute, useToday } from '../../hooks/use-clock';
 import { useFormatter } from '../../hooks/use-formatter';
 import { useShop } from '../../hooks/use-shop';
@@ -94,19 +94,27 @@ function OfferCard({ appointment, customer }: { appointment: Appointment; custom
   );
 }
 
-/** Offers a free slot at the customer's usual interval, or shows the visit that is already booked. */
-export function NextVisitOffer({ appointment }: { appointment: Appointment }): ReactNode {
+function CustomerNextVisit({ appointment, customerId }: { appointment: Appointment; customerId: string }): ReactNode {
   const { t } = useTranslation();
   const formatVisitTime = useVisitTimeFormatter();
-  const { data: customer, isLoading } = useCustomerQuery(appointment.customer_id);
-  if (customer === undefined) return isLoading && <ListSkeleton rowCount={1} />;
+  const { data, error } = combineQueries({
+    customer: useCustomerQuery(customerId),
+    upcomingVisits: useCustomerVisitsQuery(customerId, 'upcoming'),
+  });
+  if (data === undefined) return !error && <ListSkeleton rowCount={1} />;
 
-  const { next_visit_at } = customer.summary;
-  if (next_visit_at === null || next_visit_at <= appointment.start)
-    return <OfferCard appointment={appointment} customer={customer} />;
+  // Not `summary.next_visit_at`, which names `appointment` itself while it is in progress.
+  const [nextVisit] = data.upcomingVisits;
+  if (nextVisit === undefined) return <OfferCard appointment={appointment} customer={data.customer} />;
   return (
     <ListCard>
-      <ListRow icon="checkmark" title={t('sales.nextVisit.booked')} subtitle={formatVisitTime(next_visit_at)} />
+      <ListRow icon="checkmark" title={t('sales.nextVisit.booked')} subtitle={formatVisitTime(nextVisit.start)} />
     </ListCard>
   );
+}
+
+/** Offers a free slot at the customer's usual interval, or shows the visit that is already booked. */
+export function NextVisitOffer({ appointment }: { appointment: Appointment }): ReactNode {
+  const { customer_id } = appointment;
+  return customer_id !== null && <CustomerNextVisit appointment={appointment} customerId={customer_id} />;
 }
