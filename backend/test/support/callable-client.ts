@@ -30,11 +30,11 @@ async function postJson(url: string, body: object, headers: Record<string, strin
   return response.json();
 }
 
-export async function signInWithPassword({
-  email,
-  password,
-}: Omit<TestUser, 'id'>): Promise<{ idToken: string; refreshToken: string }> {
-  const authUrl = getServerUrl(getTestEnvironment(), 'auth');
+export async function signInWithPassword(
+  { email, password }: Omit<TestUser, 'id'>,
+  environment = getTestEnvironment(),
+): Promise<{ idToken: string; refreshToken: string }> {
+  const authUrl = getServerUrl(environment, 'auth');
   const url = `${authUrl}/identitytoolkit.googleapis.com/v1/accounts:signInWithPassword?key=${EMULATOR_API_KEY}`;
   const reply = await postJson(url, { email, password, returnSecureToken: true });
   return z.object({ idToken: z.string(), refreshToken: z.string() }).parse(reply);
@@ -46,7 +46,9 @@ export async function createCallableClient(
   shopId?: string,
   environment = getTestEnvironment(),
 ): Promise<CallableClient> {
-  const headers = user ? { authorization: `Bearer ${(await signInWithPassword(user)).idToken}` } : undefined;
+  const headers = user
+    ? { authorization: `Bearer ${(await signInWithPassword(user, environment)).idToken}` }
+    : undefined;
 
   const callRaw: CallableClient['callRaw'] = async (functionName, data) =>
     callableReplySchema.parse(await postJson(getFunctionUrl(environment, functionName), { data }, headers));
